@@ -1,0 +1,19 @@
+import { defineErrors } from '../../errors.js';
+
+export const WIRE_ERRORS = {
+    connectFailed: 'Could not connect. Check the address and port, and that the device is on and on this network.',
+    connectTimeout: 'Nothing answered at this address. Check the address, the network and any firewall.',
+    connectionLost: 'The connection was lost.',
+    timeout: 'The device did not answer in time.',
+    badReply: 'The device sent a reply that cannot be read. Check the protocol and the port.',
+    writeNotSent: 'The command could not be sent in time, so it was dropped. Nothing was written.',
+    typeMismatch:
+        'The device holds {{deviceType}} here, but the tag is {{dataType}}. Correct the type in the designer.',
+};
+
+export const wireError = defineErrors(WIRE_ERRORS);
+
+/** `reason` says what was wrong with the bytes, for whoever debugs the device. */
+export function badReply(reason) {
+    return wireError('badReply', { reason });
+}
