@@ -1,0 +1,25 @@
+import { ERROR_SENTENCES } from '@lineside/core/errorSentences.js';
+import account from './account.json';
+import alarms from './alarms.json';
+import common from './common.json';
+import connections from './connections.json';
+import kiosk from './kiosk.json';
+import projects from './projects.json';
+import push from './push.json';
+import remote from './remote.json';
+import runner from './runner.json';
+import settings from './settings.json';
+
+export default {
+    account,
+    alarms,
+    common,
+    connections,
+    kiosk,
+    projects,
+    push,
+    remote,
+    runner,
+    settings,
+    errors: ERROR_SENTENCES,
+};
