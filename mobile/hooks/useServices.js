@@ -1,0 +1,6 @@
+import useRuntime from './useRuntime';
+
+/** What the entry point handed to `App`. */
+export default function useServices() {
+    return useRuntime().services;
+}
