@@ -1,0 +1,4 @@
+@import url('css/base.css');
+@import url('css/layout.css');
+@import url('css/controls.css');
+@import url('css/parts.css');
