@@ -1,0 +1,54 @@
+import { ByteWriter } from '../shared/ByteWriter.js';
+import { s7Error } from './errors.js';
+
+// A STRING is its declared length, the length in use, and then one byte a character, which we take as ISO 8859-1.
+export const STRING_HEADER_BYTES = 2;
+export const MAX_STRING_LENGTH = 254;
+
+const LAST_CHARACTER_CODE = 0xff;
+
+/** Throws if these bytes cannot be the start of a STRING. */
+export function decodeStringHeader(bytes) {
+    const header = { declaredLength: bytes[0], usedLength: bytes[1] };
+    if (header.usedLength > Math.min(header.declaredLength, MAX_STRING_LENGTH)) {
+        throw s7Error('s7NotAString');
+    }
+    return header;
+}
+
+/** The text of the STRING that `bytes` starts with, or null if it goes on past them. */
+export function decodeString(bytes) {
+    const end = STRING_HEADER_BYTES + decodeStringHeader(bytes).usedLength;
+    return end > bytes.length ? null : String.fromCharCode.apply(null, bytes.subarray(STRING_HEADER_BYTES, end));
+}
+
+/**
+ * The `bytes` that set a STRING to `text`, and their `offset` in it. They leave the PLC's declared length alone. Only
+ * where it has none, as in bit memory, do they start with the tag's length.
+ *
+ * Text that needs more than `maxBytes` is refused, since between two writes the PLC would work with half of it.
+ */
+export function encodeString(text, { declaredLength, tagLength, maxBytes }) {
+    const isDeclared = declaredLength > 0;
+    const capacity = isDeclared ? declaredLength : tagLength;
+    if (capacity === undefined) {
+        throw s7Error('s7NotAString');
+    }
+    const characters = [...text];
+    const character = characters.find((each) => each.codePointAt(0) > LAST_CHARACTER_CODE);
+    if (character) {
+        throw s7Error('s7CharacterUnsupported', { character });
+    }
+    if (text.length > capacity) {
+        throw s7Error('s7TextTooLong', { limit: capacity });
+    }
+    const header = isDeclared ? [text.length] : [capacity, text.length];
+    if (header.length + text.length > maxBytes) {
+        throw s7Error('s7TextExceedsRequest', { limit: maxBytes - header.length });
+    }
+    const codes = characters.map((each) => each.charCodeAt(0));
+    return {
+        offset: STRING_HEADER_BYTES - header.length,
+        bytes: new ByteWriter().bytes(header).bytes(codes).toBytes(),
+    };
+}
