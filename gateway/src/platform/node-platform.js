@@ -1,5 +1,6 @@
-import { webcrypto } from 'node:crypto';
+import nodeCrypto, { webcrypto } from 'node:crypto';
 import { systemClock } from '@lineside/core/clock.js';
+import { createCiphers } from '@lineside/core/protocols/opcua/ciphers.js';
 import { createWebCrypto } from '@lineside/core/webCrypto.js';
 import { nodeNetwork } from './node-network.js';
 
@@ -8,4 +9,5 @@ export const nodePlatform = {
     network: nodeNetwork,
     clock: systemClock,
     crypto: createWebCrypto(webcrypto),
+    ciphers: createCiphers(nodeCrypto),
 };
