@@ -1,0 +1,154 @@
+import { isReadOnlyArea, readOnlyError } from '../../project/binding.js';
+import { parseAddress } from './address.js';
+import { encodeRead } from './codec.js';
+import { DeadUnits, explainNoAnswer, isNoAnswer } from './DeadUnits.js';
+import { spansByUnit } from './readPlan.js';
+import { Session } from './session.js';
+import { storeError, UnitReader } from './UnitReader.js';
+import { writeValue } from './writeValue.js';
+
+const FIRST_REGISTER = { area: 'holdingRegister', offset: 0, count: 1 };
+
+/** Modbus TCP, to one device or to several units behind one bridge. What it learns of them outlives a session. */
+export class ModbusAdapter {
+    #device;
+    #platform;
+    #onBroken;
+    #session = null;
+    #deadUnits;
+    #readerByUnitId = new Map();
+    #unitsByTags = new WeakMap();
+
+    constructor({ device, platform, onBroken }) {
+        this.#device = device;
+        this.#platform = platform;
+        this.#onBroken = onBroken;
+        this.#deadUnits = new DeadUnits(platform.clock);
+    }
+
+    connect() {
+        this.reset();
+        const { maxInFlight } = this.#device.options;
+        this.#session = new Session({ platform: this.#platform, maxInFlight, onBroken: this.#onBroken });
+        return this.#session.open(this.#device);
+    }
+
+    async close() {
+        this.#session?.close();
+    }
+
+    reset() {
+        this.#session?.reset();
+    }
+
+    /** The register need not exist: a unit that refuses it has answered too. */
+    async check() {
+        const { unitId } = this.#device.options;
+        const { error } = await this.#session.request(unitId, encodeRead(FIRST_REGISTER)).catch((cause) => {
+            throw explainNoAnswer(unitId, cause);
+        });
+        if (error && isNoAnswer(error)) {
+            throw error;
+        }
+    }
+
+    async read(tags, { urgent = false } = {}) {
+        const session = this.#session;
+        const units = this.#unitsOf(tags);
+        const results = new Array(tags.length);
+        const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
+        const alive = units.filter((unit) => !dead.includes(unit));
+        for (const { unitId, spans } of dead) {
+            storeError(spans, this.#deadUnits.errorOf(unitId), results);
+        }
+        // With no other unit to hold up, dead ones are simply asked.
+        await this.#readUnits(alive.length > 0 ? alive : dead, { session, results, urgent });
+
+        const due = dead.find(({ unitId }) => this.#deadUnits.isKnockDue(unitId));
+        if (due) {
+            this.#deadUnits.knock(session, due.unitId, due.spans[0]);
+        }
+        return results;
+    }
+
+    async write(tag, raw, { deadline }) {
+        if (isReadOnlyArea(tag.area)) {
+            throw readOnlyError(tag);
+        }
+        const session = this.#session;
+        const { options } = this.#device;
+        const unitId = tag.unitId ?? options.unitId;
+        const location = parseAddress(tag);
+        if (this.#deadUnits.errorOf(unitId)) {
+            await this.#expectSignOfLife(session, unitId, location);
+        }
+        try {
+            await writeValue(raw, {
+                location,
+                dataType: tag.dataType,
+                wordOrder: tag.wordOrder ?? options.wordOrder,
+                alwaysWriteMultiple: options.alwaysWriteMultiple,
+                ask: (request) => session.request(unitId, request, { deadline }),
+            });
+        } catch (error) {
+            if (isNoAnswer(error) && this.#readerByUnitId.size > 1) {
+                this.#deadUnits.add(unitId, error);
+            }
+            throw error;
+        }
+    }
+
+    /** An unanswered write resets the socket. Were a dead unit's owed release sent, no other unit would stay online. */
+    async #expectSignOfLife(session, unitId, location) {
+        await this.#deadUnits.knock(session, unitId, location);
+        const error = this.#deadUnits.errorOf(unitId);
+        if (error) {
+            throw error;
+        }
+    }
+
+    /** When no unit answers, the link is to blame and none of them. */
+    async #readUnits(units, pass) {
+        const failures = await Promise.all(units.map((unit) => this.#readUnit(unit, pass)));
+        if (units.length > 0 && failures.every(Boolean)) {
+            throw failures[0];
+        }
+        units.forEach(({ unitId, spans }, index) => {
+            if (failures[index]) {
+                this.#deadUnits.add(unitId, failures[index]);
+                storeError(spans, this.#deadUnits.errorOf(unitId), pass.results);
+            }
+        });
+    }
+
+    /** Resolves with null, or with the error of a unit that did not answer. */
+    async #readUnit({ unitId, spans }, pass) {
+        try {
+            await this.#readerOf(unitId).read(spans, pass);
+            this.#deadUnits.revive(unitId);
+            return null;
+        } catch (error) {
+            if (!isNoAnswer(error)) {
+                throw error;
+            }
+            if (error.code === 'timeout') {
+                this.#deadUnits.noteTimeout();
+            }
+            return error;
+        }
+    }
+
+    #unitsOf(tags) {
+        if (!this.#unitsByTags.has(tags)) {
+            this.#unitsByTags.set(tags, spansByUnit(tags, this.#device.options));
+        }
+        return this.#unitsByTags.get(tags);
+    }
+
+    #readerOf(unitId) {
+        if (!this.#readerByUnitId.has(unitId)) {
+            this.#readerByUnitId.set(unitId, new UnitReader({ unitId, spanGaps: this.#device.options.spanGaps }));
+        }
+        return this.#readerByUnitId.get(unitId);
+    }
+}
