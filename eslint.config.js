@@ -84,10 +84,10 @@ export default defineConfig([
     },
     { files: ['core/**'], languageOptions: { globals: globals['shared-node-browser'] } },
     {
-        files: ['{gateway,server,dev,test,bench,.ci}/**', ...CONFIG_FILES, ...TESTS],
+        files: ['{gateway,server,web,dev,test,bench,.ci}/**', ...CONFIG_FILES, ...TESTS],
         languageOptions: { globals: globals.node },
     },
-    { files: ['{gateway,server}/public/**', 'test/browser/**'], languageOptions: { globals: globals.browser } },
+    { files: ['{gateway,server,web}/public/**', 'test/browser/**'], languageOptions: { globals: globals.browser } },
     { files: ['test/**', ...TESTS], ignores: ['test/browser/**'], languageOptions: { globals: globals.jest } },
     {
         files: ['{gateway,server}/src/**/*.js'],

@@ -6,6 +6,7 @@ import { OPCUA_ERRORS } from './protocols/opcua/errors.js';
 import { S7_ERRORS } from './protocols/s7/errors.js';
 import { WIRE_ERRORS } from './protocols/shared/errors.js';
 import { REMOTE_ERRORS } from './remote/errors.js';
+import { SERVER_ERRORS } from './remote/server/errors.js';
 
 /** The English sentence of every error code. */
 export const ERROR_SENTENCES = {
@@ -17,4 +18,5 @@ export const ERROR_SENTENCES = {
     ...LOGIX_ERRORS,
     ...OPCUA_ERRORS,
     ...REMOTE_ERRORS,
+    ...SERVER_ERRORS,
 };

@@ -23,6 +23,9 @@ export class History {
             times.pop();
             numbers.pop();
         }
+        if (times.length === 0 && value === null) {
+            return;
+        }
         const last = times.length - 1;
         if (last > 0 && Object.is(numbers[last], number) && Object.is(numbers[last - 1], number)) {
             times[last] = t;
