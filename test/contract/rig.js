@@ -55,7 +55,7 @@ function watchNetwork(network, sockets) {
 
 /**
  * Connects adapters and links to one `server` (a fake or a peer) over real sockets, on a clock that the test moves.
- * `stop()` ends them and the server.
+ * `disconnect()` ends them, and `stop()` ends the server too.
  */
 export function createRig({ protocol, server, loadCredentials, platform: platformChanges }) {
     const clock = createClock();
@@ -110,9 +110,14 @@ export function createRig({ protocol, server, loadCredentials, platform: platfor
         return promise;
     }
 
+    function disconnect() {
+        return hurry(Promise.all(endings.map((end) => end())));
+    }
+
     return {
         clock,
         breaks,
+        disconnect,
         newAdapter,
         startLink,
         hurry,
@@ -144,7 +149,7 @@ export function createRig({ protocol, server, loadCredentials, platform: platfor
         },
 
         async stop() {
-            await hurry(Promise.all(endings.map((end) => end())));
+            await disconnect();
             await server.stop();
         },
     };
