@@ -7,31 +7,35 @@ export const MAX_STRING_LENGTH = 254;
 
 const LAST_CHARACTER_CODE = 0xff;
 
-/** Throws if these bytes cannot be the start of a STRING. */
+/** Gives `{ declaredLength, usedLength }`, or null if these bytes cannot be the start of a STRING. */
 export function decodeStringHeader(bytes) {
     const header = { declaredLength: bytes[0], usedLength: bytes[1] };
-    if (header.usedLength > Math.min(header.declaredLength, MAX_STRING_LENGTH)) {
-        throw s7Error('s7NotAString');
-    }
-    return header;
+    return header.usedLength > Math.min(header.declaredLength, MAX_STRING_LENGTH) ? null : header;
 }
 
-/** The text of the STRING that `bytes` starts with, or null if it goes on past them. */
+/** The text that `bytes` starts with, or null unless they start with a STRING and hold all of its text. */
 export function decodeString(bytes) {
-    const end = STRING_HEADER_BYTES + decodeStringHeader(bytes).usedLength;
-    return end > bytes.length ? null : String.fromCharCode.apply(null, bytes.subarray(STRING_HEADER_BYTES, end));
+    const header = decodeStringHeader(bytes);
+    if (!header || STRING_HEADER_BYTES + header.usedLength > bytes.length) {
+        return null;
+    }
+    return String.fromCharCode.apply(
+        null,
+        bytes.subarray(STRING_HEADER_BYTES, STRING_HEADER_BYTES + header.usedLength),
+    );
 }
 
 /**
- * The `bytes` that set a STRING to `text`, and their `offset` in it. They leave the PLC's declared length alone. Only
- * where it has none, as in bit memory, do they start with the tag's length.
+ * The `bytes` that set a STRING to `text`, and their `offset` in it. They leave the declared length in
+ * `heldHeader` alone. Only where the PLC has declared none, as in bit memory, do they start with the tag's length.
  *
  * Text that needs more than `maxBytes` is refused, since between two writes the PLC would work with half of it.
  */
-export function encodeString(text, { declaredLength, tagLength, maxBytes }) {
-    const isDeclared = declaredLength > 0;
-    const capacity = isDeclared ? declaredLength : tagLength;
-    if (capacity === undefined) {
+export function encodeString(text, { heldHeader, tagLength, maxBytes }) {
+    const held = decodeStringHeader(heldHeader);
+    const isDeclared = held?.declaredLength > 0;
+    const capacity = isDeclared ? held.declaredLength : tagLength;
+    if (!held || capacity === undefined) {
         throw s7Error('s7NotAString');
     }
     const characters = [...text];
