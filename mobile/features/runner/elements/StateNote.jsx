@@ -1,0 +1,47 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import Shield from 'lucide-react-native/icons/shield';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../../constants/colors';
+import FixedText from './FixedText';
+import { emsOf } from './textFit';
+
+const ICON_EM = 1.15;
+const GAP_EM = 0.35;
+
+const LOOKS = {
+    pending: { icon: Send, color: COLORS.accentText },
+    stale: { icon: Clock, color: COLORS.text },
+    unread: { icon: Hourglass, color: COLORS.sectionLabel },
+    bad: { icon: TriangleAlert, color: COLORS.warning },
+    readOnly: { icon: Lock, color: COLORS.sectionLabel },
+    critical: { icon: Shield, color: COLORS.sectionLabel },
+};
+
+export function noteWidth(text, size) {
+    return size * (text ? ICON_EM + GAP_EM + emsOf(text) : ICON_EM);
+}
+
+/** An element's note as an icon and words. It is brief where the words would be wider than `width`. */
+export default function StateNote({ note, size, width }) {
+    const { icon: Icon, color } = LOOKS[note.kind];
+    const text = noteWidth(note.text, size) <= width ? note.text : note.brief;
+    return (
+        <View style={[styles.note, { gap: size * GAP_EM }]}>
+            <Icon size={size * ICON_EM} color={color} />
+            {Boolean(text) && (
+                <FixedText size={size} color={color} style={styles.text}>
+                    {text}
+                </FixedText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    note: { flexDirection: 'row', alignItems: 'center' },
+    text: { fontVariant: ['tabular-nums'] },
+});

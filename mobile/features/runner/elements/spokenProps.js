@@ -1,0 +1,9 @@
+/** What a screen reader says of an element: its name, then its value and its note. */
+export function spokenProps({ name, note, isPending, isControl, isOperable }, valueText) {
+    return {
+        'aria-label': name,
+        'aria-valuetext': [valueText, note?.spoken].filter(Boolean).join(', '),
+        'aria-busy': isPending,
+        'aria-disabled': isControl && !isOperable,
+    };
+}
