@@ -23,5 +23,12 @@ export default {
         ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+        // It is exported to `import` only, and Babel turns that into `require`.
+        '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
+        // Lucide's React Native build is `.mjs`, which Jest would not transpile.
+        '^lucide-react-native/icons/(.+)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.js'],
     testTimeout: 60000,
 };

@@ -1,0 +1,5 @@
+import ConnectionsScreen from '../../features/connections/components/ConnectionsScreen';
+
+export default function ConnectionsRoute() {
+    return <ConnectionsScreen />;
+}

@@ -1,0 +1,37 @@
+// Runs before every test file of the app. It mocks only what has native code, and what Metro would provide.
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { system as mockSystem } from './system.js';
+
+// Screens wait on real sockets, on machines that may be busy.
+configure({ asyncUtilTimeout: 15000 });
+
+AppState.addEventListener = (name, listener) => mockSystem.subscribe(`appState.${name}`, listener);
+Object.defineProperty(AppState, 'currentState', { configurable: true, get: () => mockSystem.appState });
+
+jest.mock('@lineside/mobile/routes', () => ({ ROUTES: require('./routeContext.js').routeContext() }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+jest.mock('expo-network', () => ({
+    addNetworkStateListener: (listener) => mockSystem.subscribe('network', listener),
+}));
+
+jest.mock('expo-localization', () => {
+    const getLocales = () => [{ languageTag: mockSystem.locale, languageCode: mockSystem.locale.split('-')[0] }];
+    return { ...jest.requireActual('expo-localization'), getLocales, useLocales: getLocales };
+});
+
+jest.mock('expo-linking', () => ({
+    ...jest.requireActual('expo-linking'),
+    createURL: (path) => `lineside://${path}`,
+    resolveScheme: () => 'lineside',
+    getLinkingURL: () => mockSystem.launchUrl,
+    addEventListener: (name, listener) => mockSystem.subscribe(`linking.${name}`, listener),
+}));
