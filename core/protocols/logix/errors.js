@@ -28,6 +28,7 @@ export const LOGIX_ERRORS = {
         'The controller has no such tag. Check the spelling, the scope (a program’s tag is written Program:Main.Flow), and that External Access is not None.',
     logixElementUnknown:
         'The controller has no such element or member. Check the index against the size of the array, the spelling and the scope.',
+    logixBitMissing: 'The controller holds {{deviceType}} here, which has bits 0 to {{limit}}. Correct the address.',
     logixReadDenied:
         'The controller does not allow reading this tag. Set its External Access to Read Only or Read/Write.',
     logixWriteDenied:

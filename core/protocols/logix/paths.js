@@ -13,9 +13,11 @@ export const IDENTITY = Uint8Array.of(CLASS, 0x01, INSTANCE, 1);
 export const MESSAGE_ROUTER = Uint8Array.of(CLASS, 0x02, INSTANCE, 1);
 export const CONNECTION_MANAGER = Uint8Array.of(CLASS, 0x06, INSTANCE, 1);
 
+const textEncoder = new TextEncoder();
+
 function writePaddedName(writer, name) {
     writer.uint8(name.length);
-    writer.bytes(new TextEncoder().encode(name)).zeros(name.length % 2);
+    writer.bytes(textEncoder.encode(name)).zeros(name.length % 2);
 }
 
 /** The path to a tag, from its names and array indexes in order. */
