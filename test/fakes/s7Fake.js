@@ -87,11 +87,15 @@ function openConnection(socket, plc) {
 
     function connect(request) {
         const references = [request[8], request[9], 0x44, 0x31];
-        if (!isForThisCpu(parametersOf(request), faults)) {
+        const parameters = parametersOf(request);
+        if (!isForThisCpu(parameters, faults)) {
             return faults.refusesWithDisconnect ? frameOf([TPDU.disconnectRequest, ...references, 0x80]) : drop();
         }
         answerJob = openCpuSession(plc);
-        return frameOf([TPDU.connectionConfirm, ...references, 0, PARAMETER.tpduSize, 1, Math.log2(faults.tpduBytes)]);
+        const tpduSize = [PARAMETER.tpduSize, 1, Math.log2(faults.tpduBytes)];
+        const echoOf = (code) => [code, 2, parameters[code] >> 8, parameters[code] & 0xff];
+        const tsaps = [PARAMETER.callingTsap, PARAMETER.calledTsap].flatMap(echoOf);
+        return frameOf([TPDU.connectionConfirm, ...references, 0, ...tpduSize, ...tsaps]);
     }
 
     return (frame) => {

@@ -1,5 +1,7 @@
+import { SEEDED } from '@lineside/test/contract/damagedBytes.js';
 import { s7RigForEachTest } from '@lineside/test/fakes/s7Rig.js';
 import { eventually } from '@lineside/test/support/eventually.js';
+import fc from 'fast-check';
 
 const { connect } = s7RigForEachTest();
 
@@ -165,4 +167,25 @@ test('a tag whose address cannot be parsed is bad alone', async () => {
     const { adapter } = await connect({ values: { MW0: 7 } });
 
     expect(outcomesOf(await adapter.read([word('40001'), word('MW0')]))).toEqual(['s7AddressInvalid', 7]);
+});
+
+test('whichever tags go missing and return, each read gives exactly the ones that exist', async () => {
+    const { adapter, plc } = await connect({ faults: { pduBytes: 480, dropsItemsPast: 20 } });
+    const tags = Array.from({ length: 60 }, (_, index) =>
+        index % 5 === 0
+            ? { address: `DB1.DBB${index * 8}`, dataType: 'string', length: 6 }
+            : word(`DB1.DBW${index * 8}`),
+    );
+    const rawOf = (tag, index) => (tag.dataType === 'string' ? `No. ${index}` : index);
+
+    const readsWhatExists = fc.asyncProperty(fc.subarray(tags), async (missing) => {
+        tags.forEach((tag, index) => plc.setRaw(tag, rawOf(tag, index)));
+        missing.forEach(plc.remove);
+
+        expect(outcomesOf(await adapter.read(tags))).toEqual(
+            tags.map((tag, index) => (missing.includes(tag) ? 's7BlockUnavailable' : rawOf(tag, index))),
+        );
+    });
+
+    await fc.assert(readsWhatExists, { ...SEEDED, numRuns: 50 });
 });

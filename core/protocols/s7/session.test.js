@@ -1,11 +1,9 @@
 import { s7RigForEachTest } from '@lineside/test/fakes/s7Rig.js';
 import { eventually } from '@lineside/test/support/eventually.js';
-import { DeviceLink } from '../../link/DeviceLink.js';
-import { ValueTable } from '../../link/ValueTable.js';
 
 const { setUp, connect } = s7RigForEachTest();
 
-const SPEED = { id: 'speed', address: 'MW0', dataType: 'int16' };
+const SPEED = { name: 'Speed', address: 'MW0', dataType: 'int16' };
 const LOGO_TSAPS = { localTsap: 0x0100, remoteTsap: 0x0200 };
 
 test('a CPU in another rack and slot is reached', async () => {
@@ -94,11 +92,9 @@ test('with PUT/GET off, the check names the setting', async () => {
 });
 
 test('with PUT/GET off, the link shows that error and will try again', async () => {
-    const { device, platform, clock } = await setUp({ faults: { isPutGetOff: true } });
-    const values = new ValueTable({ clock, staleAfterMs: 1500, onChange: () => null });
-    const link = new DeviceLink({ device, platform, values, tags: [SPEED], pollMs: 500 });
+    const { startLink } = await setUp({ faults: { isPutGetOff: true } });
 
-    link.start();
+    const link = await startLink({ tags: [SPEED] });
 
     await eventually(() =>
         expect(link.status).toMatchObject({ state: 'error', error: { code: 's7PutGetOff' }, retryAt: 1000 }),
