@@ -53,22 +53,19 @@ export class ModbusAdapter {
     }
 
     async read(tags, { urgent = false } = {}) {
-        const session = this.#session;
+        const pass = { session: this.#session, results: new Array(tags.length), urgent };
         const units = this.#unitsOf(tags);
-        const results = new Array(tags.length);
-        const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
-        const alive = units.filter((unit) => !dead.includes(unit));
-        for (const { unitId, spans } of dead) {
-            storeError(spans, this.#deadUnits.errorOf(unitId), results);
-        }
-        // With no other unit to hold up, dead ones are simply asked.
-        await this.#readUnits(alive.length > 0 ? alive : dead, { session, results, urgent });
+        await this.#readUnits(units, pass);
 
+        const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
+        for (const { unitId, spans } of dead) {
+            storeError(spans, this.#deadUnits.errorOf(unitId), pass.results);
+        }
         const due = dead.find(({ unitId }) => this.#deadUnits.isKnockDue(unitId));
         if (due) {
-            this.#deadUnits.knock(session, due.unitId, due.spans[0]);
+            this.#deadUnits.knock(pass.session, due.unitId, due.spans[0]);
         }
-        return results;
+        return pass.results;
     }
 
     async write(tag, raw, { deadline }) {
@@ -107,16 +104,21 @@ export class ModbusAdapter {
         }
     }
 
-    /** When no unit answers, the link is to blame and none of them. */
+    /** Dead units are asked only when no other answers. If they do not either, the link is to blame, and no unit. */
     async #readUnits(units, pass) {
-        const failures = await Promise.all(units.map((unit) => this.#readUnit(unit, pass)));
-        if (units.length > 0 && failures.every(Boolean)) {
+        const readEach = (some) => Promise.all(some.map((unit) => this.#readUnit(unit, pass)));
+        const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
+        const alive = units.filter((unit) => !dead.includes(unit));
+        const failures = await readEach(alive);
+        if (failures.every(Boolean)) {
+            failures.push(...(await readEach(dead)));
+        }
+        if (failures.length > 0 && failures.every(Boolean)) {
             throw failures[0];
         }
-        units.forEach(({ unitId, spans }, index) => {
+        alive.forEach(({ unitId }, index) => {
             if (failures[index]) {
                 this.#deadUnits.add(unitId, failures[index]);
-                storeError(spans, this.#deadUnits.errorOf(unitId), pass.results);
             }
         });
     }
