@@ -78,6 +78,16 @@ export class LinkManager extends EventEmitter {
         }
     }
 
+    /** Frees the link's socket for the length of `work`. */
+    async whileStopped(connectionId, work) {
+        await this.#running.get(connectionId)?.stop();
+        try {
+            return await work();
+        } finally {
+            this.reconnect(connectionId);
+        }
+    }
+
     async stop() {
         this.#subscriptions.forEach((subscription) => subscription.remove());
         await Promise.all([...this.#running.keys()].map((connectionId) => this.close(connectionId)));

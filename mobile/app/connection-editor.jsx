@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import ConnectionEditor from '../features/connections/components/editor/ConnectionEditor';
+
+export default function ConnectionEditorRoute() {
+    const { connectionId, mode } = useLocalSearchParams();
+    return <ConnectionEditor connectionId={connectionId} mode={mode} />;
+}

@@ -1,0 +1,16 @@
+import { Redirect } from 'expo-router';
+import useConnection from '../../hooks/useConnection';
+import DirectEditor from './DirectEditor';
+
+const EDITORS = { direct: DirectEditor };
+
+/** Edits the connection with this id, or without one makes a new connection of this mode. */
+export default function ConnectionEditor({ connectionId, mode = 'direct' }) {
+    const connection = useConnection(connectionId);
+    const editedMode = connectionId ? connection?.mode : mode;
+    if (!Object.hasOwn(EDITORS, editedMode)) {
+        return <Redirect href="/connections" />;
+    }
+    const Editor = EDITORS[editedMode];
+    return <Editor key={connectionId} connection={connection} />;
+}

@@ -1,0 +1,80 @@
+import { Redirect } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../../components/Banner';
+import Button from '../../../../components/Button';
+import Card from '../../../../components/Card';
+import Columns from '../../../../components/Columns';
+import DiscardGuard from '../../../../components/DiscardGuard';
+import FormField from '../../../../components/FormField';
+import Page from '../../../../components/Page';
+import SubPageHeader from '../../../../components/SubPageHeader';
+import useErrorText from '../../../../hooks/useErrorText';
+
+/**
+ * What the editor has in every mode, inside a `FormProvider`: the name, Test, Save, and the way on to Project Import
+ * once `savedId` is set. `test` and `save` come from `useAction`, and `testResult` is `{ roundTripMs, error }` or null.
+ */
+export default function EditorPage({ isNew, test, testResult, save, savedId, children }) {
+    const { t } = useTranslation('connections');
+    const { isDirty, isLoading } = useFormState();
+
+    const footer = (
+        <>
+            <Outcome saveError={save.error} testError={test.error ?? testResult?.error} testResult={testResult} />
+            <Columns>
+                <Button
+                    label={t(test.isBusy ? 'editor.testing' : 'editor.test')}
+                    icon={Activity}
+                    variant="secondary"
+                    isBusy={test.isBusy}
+                    disabled={isLoading || save.isBusy}
+                    onPress={() => test.run()}
+                />
+                <Button
+                    label={t('common:save')}
+                    isBusy={save.isBusy}
+                    disabled={isLoading || test.isBusy}
+                    onPress={() => save.run()}
+                />
+            </Columns>
+        </>
+    );
+
+    return (
+        <Page header={<SubPageHeader title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')} />} footer={footer}>
+            {!isLoading && (
+                <>
+                    <Card>
+                        <FormField
+                            name="name"
+                            label={t('editor.name')}
+                            hint={t('editor.nameHint')}
+                            autoCapitalize="sentences"
+                        />
+                    </Card>
+                    {children}
+                </>
+            )}
+            <DiscardGuard hasUnsavedInput={isDirty && !savedId} />
+            {savedId && <Redirect href={`/project-import?connectionId=${savedId}`} />}
+        </Page>
+    );
+}
+
+function Outcome({ saveError, testError, testResult }) {
+    const { t } = useTranslation('connections');
+    const errorText = useErrorText();
+    if (saveError) {
+        return <Banner tone="error" title={t('editor.saveFailed')} message={errorText(saveError)} />;
+    }
+    if (testError) {
+        return <Banner tone="error" title={t('editor.testFailed')} message={errorText(testError)} />;
+    }
+    if (!testResult) {
+        return null;
+    }
+    const milliseconds = Math.max(1, Math.round(testResult.roundTripMs));
+    return <Banner tone="good" title={t('editor.testPassed')} message={t('editor.roundTrip', { milliseconds })} />;
+}
