@@ -1,5 +1,5 @@
 import { logixError } from './errors.js';
-import { encodeTagPath } from './paths.js';
+import { tagPathBytes } from './paths.js';
 
 // address = part { "." part } [ "." bit ]
 // part    = name [ "[" index [ "," index [ "," index ] ] "]" ]
@@ -72,7 +72,7 @@ export function parseAddress({ address, dataType }) {
     const withoutBit = text.replace(BIT, '');
     refuseCommonMistakes(withoutBit);
     const segments = withoutBit.split('.').flatMap(parsePart);
-    if (encodeTagPath(segments).length > MAX_PATH_BYTES) {
+    if (tagPathBytes(segments) > MAX_PATH_BYTES) {
         throw logixError('logixAddressTooLong');
     }
     const index = typeof segments.at(-1) === 'number' ? segments.pop() : null;

@@ -16,6 +16,7 @@ export const SERVICES = {
 const IS_REPLY = 0x80;
 
 export const REPLY_HEADER_BYTES = 4;
+export const READ_BYTES_BESIDE_PATH = 4;
 /** What a Multiple Service Packet adds to the services in it. */
 export const MULTIPLE_OVERHEAD = { requestBytes: 8, replyBytes: 6, bytesEach: 2 };
 

@@ -16,7 +16,7 @@ import {
 import { decodeForwardOpen } from './connectionManager.js';
 import { decodeFrame, frameLength } from './framing.js';
 import { parseRoute } from './options.js';
-import { encodeConnectionPath, encodeTagPath } from './paths.js';
+import { encodeConnectionPath, encodeTagPath, tagPathBytes } from './paths.js';
 import { TagReader } from './TagReader.js';
 import { LOGIX_TYPES } from './types.js';
 import { encodeWrite } from './values.js';
@@ -68,6 +68,10 @@ describe('a request has the bytes that pycomm3 1.2.16 makes', () => {
 
         expect(hex.encode(request)).toBe('4e039104576f726408000000000000000000fffffffffffeffff');
     });
+});
+
+test.each(['Odd', 'Even', 0xff, 0x100, 0xffff, 0x10000])('the segment %s is as long as it was planned', (segment) => {
+    expect(encodeTagPath([segment])).toHaveLength(tagPathBytes([segment]));
 });
 
 // Frames that libplctag's ab_server sent.

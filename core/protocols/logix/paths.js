@@ -37,6 +37,21 @@ export function encodeTagPath(segments) {
     return writer.toBytes();
 }
 
+function segmentBytes(segment) {
+    if (typeof segment === 'string') {
+        return 2 + segment.length + (segment.length % 2);
+    }
+    if (segment <= 0xff) {
+        return 2;
+    }
+    return segment <= 0xffff ? 4 : 6;
+}
+
+/** The length of that path. Planning weighs many paths that it never sends, and encoding them all is slow. */
+export function tagPathBytes(segments) {
+    return segments.reduce((sum, segment) => sum + segmentBytes(segment), 0);
+}
+
 /** The path to the controller's message router. A hop's `link` is a slot, or an IP address as text. */
 export function encodeConnectionPath(hops) {
     const writer = new ByteWriter();

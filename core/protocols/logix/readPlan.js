@@ -1,5 +1,11 @@
-import { encodeMultiple, encodeReadTag, MULTIPLE_OVERHEAD, REPLY_HEADER_BYTES } from './codec.js';
-import { encodeTagPath } from './paths.js';
+import {
+    encodeMultiple,
+    encodeReadTag,
+    MULTIPLE_OVERHEAD,
+    READ_BYTES_BESIDE_PATH,
+    REPLY_HEADER_BYTES,
+} from './codec.js';
+import { encodeTagPath, tagPathBytes } from './paths.js';
 import { decoderOf, placeIn, segmentsTo } from './values.js';
 
 // Reading across a gap in an array shortens the request and lengthens the reply. Which of these limits gives the
@@ -13,8 +19,8 @@ function createRead(symbol, slots) {
     const first = slots[0].element;
     const count = first === null ? 1 : slots.at(-1).element - first + 1;
     const segments = segmentsTo(symbol.segments, first);
-    const request = encodeReadTag({ path: encodeTagPath(segments), count });
-    return { symbol, type, segments, first, count, slots, request, replyBytes: replyBytesOf(type, count) };
+    const requestBytes = READ_BYTES_BESIDE_PATH + tagPathBytes(segments);
+    return { symbol, type, segments, first, count, slots, requestBytes, replyBytes: replyBytesOf(type, count) };
 }
 
 function replyBytesOf(type, count) {
@@ -73,9 +79,9 @@ function countWhile(slots, isWanted) {
 }
 
 function takeWhatFits(reads, at, room) {
-    const { type, first, slots, request } = reads[at];
+    const { type, first, slots, requestBytes } = reads[at];
     const slotCount = countWhile(slots, ({ element }) => replyBytesOf(type, element - first + 1) <= room.replyBytes);
-    return slotCount > 0 && request.length <= room.requestBytes ? takeSlots(reads, at, slotCount) : null;
+    return slotCount > 0 && requestBytes <= room.requestBytes ? takeSlots(reads, at, slotCount) : null;
 }
 
 /** A value larger than the connection goes alone, and the rest of it is fetched in fragments. */
@@ -104,14 +110,14 @@ function takePacket(reads, { messageBytes, canBatch }) {
             break;
         }
         packet.push(read);
-        room.requestBytes -= read.request.length + overhead.bytesEach;
+        room.requestBytes -= read.requestBytes + overhead.bytesEach;
         room.replyBytes -= read.replyBytes + overhead.bytesEach;
     } while (canBatch && reads.length > 0);
     return packet.length > 0 ? packet : [takeOversized(reads)];
 }
 
 function pack(reads, limits) {
-    const replySurplus = (read) => read.replyBytes - read.request.length;
+    const replySurplus = (read) => read.replyBytes - read.requestBytes;
     const left = [...reads].sort((a, b) => replySurplus(b) - replySurplus(a));
     const packets = [];
     while (left.length > 0) {
@@ -135,14 +141,16 @@ function packInFewest(wholeReads, limits) {
     return fewest;
 }
 
+function encodePacket(reads) {
+    const requests = reads.map(({ segments, count }) => encodeReadTag({ path: encodeTagPath(segments), count }));
+    return requests.length === 1 ? requests[0] : encodeMultiple(requests);
+}
+
 /**
  * The packets `{ request, reads }` that fetch `items`, each `{ symbol, location }` as the symbol table gives them.
  * `limits` are the connection's `messageBytes`, and whether it `canBatch` reads in a Multiple Service Packet.
  */
 export function planReads(items, limits) {
     const wholeReads = Array.from(slotsBySymbol(items), ([symbol, slots]) => createRead(symbol, slots));
-    return packInFewest(wholeReads, limits).map((reads) => ({
-        reads,
-        request: reads.length === 1 ? reads[0].request : encodeMultiple(reads.map((read) => read.request)),
-    }));
+    return packInFewest(wholeReads, limits).map((reads) => ({ reads, request: encodePacket(reads) }));
 }
