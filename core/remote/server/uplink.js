@@ -19,7 +19,7 @@ export const CLOSE_NOT_ENROLLED = 4401;
 /** Sent when an event is raised and when it is acknowledged. Sending one twice changes nothing. */
 export const noticeSchema = z.object({
     number: z.int(),
-    alarmId: z.string().min(1).max(64),
+    alarmId: z.string().regex(/^[!-~]{1,64}$/),
     severity: z.enum(['info', 'warning', 'critical']),
     text: z.string().max(500),
     isAcknowledged: z.boolean(),

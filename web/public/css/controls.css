@@ -109,6 +109,22 @@
     font-weight: 600;
 }
 
+.field-with-button {
+    display: grid;
+    grid-template: auto auto auto / minmax(0, 1fr) auto;
+    column-gap: 10px;
+}
+
+.field-with-button > .field {
+    grid-row: 1 / -1;
+    grid-template-rows: subgrid;
+}
+
+.field-with-button > .button {
+    grid-area: 2 / 2;
+    align-self: center;
+}
+
 .field-error {
     color: var(--error);
     font-size: 0.8125rem;

@@ -113,7 +113,7 @@
 
 .columns {
     display: grid;
-    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+    grid-template-columns: minmax(0, 1fr);
     align-items: start;
     gap: 24px;
 }
@@ -155,9 +155,13 @@ a.card:hover {
     background: var(--raised);
 }
 
-@media (max-width: 800px) {
+@media (min-width: 800px) {
     .columns {
-        grid-template-columns: minmax(0, 1fr);
+        grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+    }
+
+    .columns.even {
+        grid-template-columns: repeat(2, minmax(0, 1fr));
     }
 }
 

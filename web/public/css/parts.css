@@ -66,6 +66,19 @@
     flex-basis: 200px;
 }
 
+/* Once wrapped, it lines up with the text beside the row's icon well. */
+.row-actions {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+    margin-inline-start: 54px;
+}
+
+.row-actions .button:not(.round) {
+    padding-inline: 14px;
+    font-size: 0.875rem;
+}
+
 .card.rows {
     gap: 0;
     padding-block: 2px;
@@ -94,6 +107,12 @@
     font-weight: 700;
     letter-spacing: 0.06em;
     text-align: center;
+}
+
+/* Four groups to a line. */
+.fingerprint {
+    display: block;
+    max-width: 20ch;
 }
 
 .steps {

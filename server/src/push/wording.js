@@ -1,0 +1,40 @@
+// A closed app cannot translate, so the server words each push in the language that the phone registered.
+const WORDING = {
+    en: {
+        criticals: (count) => (count === 1 ? '1 critical alarm' : `${count} critical alarms`),
+        warnings: (count) => (count === 1 ? '1 warning' : `${count} warnings`),
+        oneOfMany: ', including: ',
+        repeat: 'Not yet acknowledged. ',
+        unreachable: 'Gateway unreachable. Its alarms cannot reach you until it is back.',
+        back: 'The gateway is back. Its alarms reach you again.',
+        test: 'Test notification. Notifications reach this phone.',
+    },
+    de: {
+        criticals: (count) => (count === 1 ? '1 kritischer Alarm' : `${count} kritische Alarme`),
+        warnings: (count) => (count === 1 ? '1 Warnung' : `${count} Warnungen`),
+        oneOfMany: ', darunter: ',
+        repeat: 'Noch nicht quittiert. ',
+        unreachable: 'Gateway nicht erreichbar. Seine Alarme erreichen Sie erst, wenn es wieder verbunden ist.',
+        back: 'Das Gateway ist wieder verbunden. Seine Alarme erreichen Sie wieder.',
+        test: 'Testbenachrichtigung. Benachrichtigungen erreichen dieses Gerät.',
+    },
+};
+
+function describeAlarms({ criticals, warnings, text }, words) {
+    const counts = [criticals > 0 && words.criticals(criticals), warnings > 0 && words.warnings(warnings)];
+    const separator = criticals + warnings === 1 ? ': ' : words.oneOfMany;
+    return counts.filter(Boolean).join(', ') + (text ? separator + text : '');
+}
+
+export function messageOf(push, { language, pushesAlarmTexts }) {
+    const words = WORDING[language];
+    const summary = pushesAlarmTexts ? push : { ...push, text: '' };
+    switch (push.kind) {
+        case 'alarms':
+            return describeAlarms(summary, words);
+        case 'repeat':
+            return words.repeat + describeAlarms(summary, words);
+        default:
+            return words[push.kind];
+    }
+}
