@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
+/** As much of `fetch` as the tests use, since jest-expo replaces the real one. It follows no redirect. */
+export async function httpFetch(url, { method = 'GET', headers = {}, body, signal } = {}) {
+    const request = http.request(String(url), { method, headers, signal, agent: false });
+    const [response] = await once(request.end(body), 'response');
+    const text = await readText(response);
+    return {
+        ok: response.statusCode >= 200 && response.statusCode < 300,
+        status: response.statusCode,
+        headers: {
+            get: (name) => response.headers[name.toLowerCase()] ?? null,
+            getSetCookie: () => response.headers['set-cookie'] ?? [],
+        },
+        text: async () => text,
+        json: async () => JSON.parse(text),
+    };
+}
+
+/** One call of the server's API. */
+export async function callApi(url, { method, token, body }) {
+    const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
+    const response = await httpFetch(url, { method, headers, body: JSON.stringify(body) });
+    const text = await response.text();
+    return { status: response.status, body: text ? JSON.parse(text) : null };
+}
+
+/** The body of a call that has to succeed. */
+export function bodyOf({ status, body }) {
+    if (status >= 300) {
+        throw new Error(`The server answered ${status}: ${body?.error.code}`);
+    }
+    return body;
+}
