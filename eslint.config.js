@@ -30,7 +30,10 @@ const FORBIDDEN_IMPORTS = {
     gateway: [folders(['mobile', 'server', 'designer'], 'The gateway imports core/ only.')],
     server: [
         folders(['mobile', 'gateway', 'designer'], 'The server imports core/ only.'),
-        { regex: '^@lineside/core/(?!remote/)', message: 'The server takes only the message schemas of core/.' },
+        {
+            regex: '^@lineside/core/(?!remote/|clock)',
+            message: 'The server takes only the message schemas and the clock of core/.',
+        },
     ],
     designer: [
         folders(['gateway', 'server'], 'The designer imports core/ and the app only.'),

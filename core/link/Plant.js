@@ -75,6 +75,10 @@ export class Plant extends EventEmitter {
         return this.#values.get(tagId);
     }
 
+    readAtOf(tagId) {
+        return this.#values.readAt(tagId);
+    }
+
     trendOf(tagId) {
         return this.#trends.samplesOf(tagId);
     }

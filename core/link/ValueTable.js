@@ -54,6 +54,11 @@ export class ValueTable {
         return this.#entryOf(tagId).tagValue;
     }
 
+    /** When the tag's last read began, on the monotonic clock. */
+    readAt(tagId) {
+        return this.#entryOf(tagId).stamp.at;
+    }
+
     /** Asks the clock, since the timer that greys a value can run late. */
     isFresh(tagId) {
         const { tagValue, stamp } = this.#entryOf(tagId);
