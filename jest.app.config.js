@@ -19,7 +19,11 @@ export default {
     transform: {
         '\\.[jt]sx?$': [
             'babel-jest',
-            { configFile: './mobile/babel.config.js', caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+            {
+                configFile: './mobile/babel.config.js',
+                plugins: ['@babel/plugin-transform-dynamic-import'],
+                caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+            },
         ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
