@@ -10,7 +10,9 @@ import AppText from './AppText';
 const CROP = { top: 9, right: 17, bottom: 5, left: 9 };
 const Y_LABEL_GAP = 8;
 const LABEL_SIZE = 10;
-const DIGIT_WIDTH = 6.8;
+const DIGIT_WIDTH = 6;
+const MAX_DECIMALS = 7;
+const MIN_RELATIVE_SPAN = 0.005;
 const TIME_AXIS_HEIGHT = 15;
 const AXES_NEED = { width: 160, height: 84 };
 const POINTS_PER_SAMPLE = 2;
@@ -22,6 +24,22 @@ const THEME = {
     mutedText: COLORS.sectionLabel,
     typography: { fontFamily: FONTS.regular, axisLabelSize: LABEL_SIZE },
 };
+
+/** The span has a floor, or rounding noise would fill the chart, and chart-kit would never finish counting its ticks. */
+function axisEndsOf(values) {
+    if (values.length === 0) {
+        return [0, 1];
+    }
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    const margin = Math.max(0, (Math.abs(high) * MIN_RELATIVE_SPAN - (high - low)) / 2);
+    return [low - margin, high + margin];
+}
+
+/** About how wide the value axis will be, so that the time labels start under the plot. */
+function axisWidthOf([low, high]) {
+    const decimals = Math.min(MAX_DECIMALS, Math.max(0, Math.ceil(-Math.log10((high - low || 1) / 3))));
+    return Math.max(low.toFixed(decimals).length, high.toFixed(decimals).length) * DIGIT_WIDTH + Y_LABEL_GAP;
+}
 
 function clockTimes(times, locale) {
     const format = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', second: '2-digit' });
@@ -51,11 +69,10 @@ export default function TrendChart({
     const inWindow = samples.filter(({ t }) => t >= from && t <= to);
     const drawn = thinSamples(inWindow, width / POINTS_PER_SAMPLE);
     const values = [min, max, ...[...thresholds, ...drawn].map(({ value }) => value)].filter(Number.isFinite);
-    const ends = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 1];
+    const ends = axisEndsOf(values);
 
     const hasAxes = width >= AXES_NEED.width && height >= AXES_NEED.height;
     const formatValue = (value) => (hasAxes ? formatNumber(value, '', locale) : '');
-    const axisWidth = Math.max(...ends.map((end) => formatValue(Math.round(end)).length)) * DIGIT_WIDTH + Y_LABEL_GAP;
     const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
 
     return (
@@ -90,7 +107,7 @@ export default function TrendChart({
                 />
             </View>
             {hasAxes && (
-                <View style={[styles.timeAxis, { paddingStart: axisWidth }]}>
+                <View style={[styles.timeAxis, { paddingStart: axisWidthOf(ends) }]}>
                     {timeLabels.map((text, index) => (
                         <AppText key={index} color={COLORS.sectionLabel} allowFontScaling={false} style={styles.time}>
                             {text}

@@ -4,6 +4,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import IconWell from '../../../components/IconWell';
 import SlideToConfirm from '../../../components/SlideToConfirm';
 import { COLORS } from '../../../constants/colors';
 import useErrorText from '../../../hooks/useErrorText';
@@ -60,8 +61,13 @@ export default function CriticalQuestion({ wording, machineName, tagValue, value
     return (
         <>
             <View style={styles.machine}>
-                <Shield size={20} color={COLORS.accentText} />
-                <AppText style={styles.machineName}>{t('confirm.machine', { machineName })}</AppText>
+                <IconWell icon={Shield} color={COLORS.accentText} />
+                <View style={styles.machineName}>
+                    <AppText preset="secondary" color={COLORS.secondary}>
+                        {t('confirm.machine')}
+                    </AppText>
+                    <AppText preset="row">{machineName}</AppText>
+                </View>
             </View>
             <View accessible aria-label={t('confirm.change', { from, to })} style={styles.change}>
                 <Side caption={t('confirm.now')} text={from} color={COLORS.text} />

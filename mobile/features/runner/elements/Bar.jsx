@@ -30,7 +30,8 @@ export default function Bar({ value, min, max, limits, color, width, height, isU
     const marks = limits.map(({ threshold }) => threshold).filter((threshold) => threshold >= min && threshold <= max);
 
     const textHeight = textSize * LINE_HEIGHT;
-    const numbers = [min, max, ...marks].map((number) => {
+    // Limits come first: left standing under a limit's mark, an end's number would read as the limit.
+    const numbers = [...marks, min, max].map((number) => {
         const text = formatNumber(number, '', locale);
         const textWidth = emsOf(text) * textSize;
         return { text, textWidth, at: positionOf(number), extent: isUpright ? textHeight : textWidth };
@@ -69,7 +70,7 @@ export default function Bar({ value, min, max, limits, color, width, height, isU
                         key={text}
                         size={textSize}
                         color={COLORS.sectionLabel}
-                        style={boxOf(start, undefined, markLength + (isUpright ? LABEL_GAP : 1))}
+                        style={[styles.number, boxOf(start, undefined, markLength + (isUpright ? LABEL_GAP : 1))]}
                     >
                         {text}
                     </FixedText>
@@ -80,5 +81,6 @@ export default function Bar({ value, min, max, limits, color, width, height, isU
 
 const styles = StyleSheet.create({
     track: { borderRadius: 8, overflow: 'hidden', backgroundColor: COLORS.strongFill },
+    number: { fontVariant: ['tabular-nums'] },
     mark: { borderRadius: 1, backgroundColor: COLORS.secondary },
 });

@@ -1,6 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { StyleSheet } from 'react-native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { COLORS, faded, SEVERITY_COLORS } from '../../../constants/colors';
 import { worstAlarmAt } from './alarmLimits';
 import Disc from './Disc';
@@ -9,16 +10,19 @@ import { inkOf } from './surfaces';
 import Tile from './Tile';
 import { stateValue } from './tileValues';
 
-function Bulb({ view, color, size }) {
-    const isOn = isOnAt(view.element, view.tag, view.value);
-    if (isOn) {
-        const glow = view.quality === 'good' && { boxShadow: `0 0 0 3px ${faded(color, 0.2)}` };
-        return <Disc size={size} icon={Check} fill={inkOf(view, color)} ink={COLORS.onStatus} style={glow} />;
+function Bulb({ view, litIcon, color, size }) {
+    if (view.value === null) {
+        return <Disc size={size} fill={COLORS.softFill} />;
     }
-    if (isOn === null && view.value !== null) {
+    const isOn = isOnAt(view.element, view.tag, view.value);
+    if (isOn === null) {
         return <CircleQuestionMark size={size} color={inkOf(view, COLORS.warning)} />;
     }
-    return <Disc size={size} style={[styles.unlit, isOn === null && styles.unknown]} />;
+    if (!isOn) {
+        return <Disc size={size} icon={LightbulbOff} fill={COLORS.track} ink={COLORS.sectionLabel} />;
+    }
+    const glow = view.quality === 'good' && { boxShadow: `0 0 0 3px ${faded(color, 0.2)}` };
+    return <Disc size={size} icon={litIcon} fill={inkOf(view, color)} ink={COLORS.onStatus} style={glow} />;
 }
 
 /** A lamp is lit in the running colour, unless its value is one that raises an alarm. */
@@ -26,17 +30,13 @@ export default function LampView({ view }) {
     const state = stateValue(view);
     const alarm = worstAlarmAt(view.alarms, view.value);
     const color = alarm ? SEVERITY_COLORS[alarm.severity] : state?.color;
+    const render = (size) => <Bulb view={view} litIcon={alarm ? TriangleAlert : Lightbulb} color={color} size={size} />;
     return (
         <Tile
             view={view}
             role="img"
             value={state && { ...state, color }}
-            accessory={{ height: 26, aspect: 1, render: (size) => <Bulb view={view} color={color} size={size} /> }}
+            accessory={{ height: 28, aspect: 1, render }}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    unlit: { borderWidth: 2, borderColor: faded(COLORS.text, 0.35) },
-    unknown: { borderStyle: 'dotted' },
-});

@@ -11,19 +11,19 @@ import { clamp, emsOf, fitWords, LINE_HEIGHT, MIN_FONT_SIZE } from './textFit';
 import { cardOf, isInline } from './tileLayout';
 
 const NO_VALUE = { words: '–' };
-const MAX_NUMBER_SIZE = 52;
 const MAX_WORDS_SIZE = 18;
 const MAX_INLINE_LABEL_SIZE = 15;
+const MAX_INLINE_VALUE_HEIGHT = 44;
 const MIN_VALUE_WIDTH = 18;
 const MIN_VALUE_HEIGHT_ABOVE_NOTE = 24;
 const INLINE_LABEL_SHARE = 0.45;
 
 /** The value, and at its end the accessory: a toggle, a lamp or a pencil. */
-function ValueRow({ view, value, accessory, width, height, gap, style }) {
+function ValueRow({ view, card: { numberSize, gap }, value, accessory, width, height, style }) {
     const accessoryHeight = accessory ? Math.min(accessory.height * view.scale, height, width / accessory.aspect) : 0;
     const room = accessory ? width - accessoryHeight * accessory.aspect - gap : width;
     const color = inkOf(view, value.color);
-    const sizeUpTo = (size) => clamp(height / LINE_HEIGHT, MIN_FONT_SIZE, size * view.scale);
+    const sizeUpTo = (size) => clamp(height / LINE_HEIGHT, MIN_FONT_SIZE, size);
     const hasRoom = room >= MIN_VALUE_WIDTH;
     return (
         <View style={[styles.row, { height, maxWidth: width, gap }, style]}>
@@ -33,13 +33,13 @@ function ValueRow({ view, value, accessory, width, height, gap, style }) {
                     unit={value.unit}
                     color={color}
                     width={room}
-                    maxSize={sizeUpTo(MAX_NUMBER_SIZE)}
+                    maxSize={sizeUpTo(numberSize)}
                     maxUnitSize={18 * view.scale}
                 />
             )}
             {hasRoom && 'words' in value && (
                 <FixedText
-                    {...fitWords(value.words, { width: room, height, maxSize: sizeUpTo(MAX_WORDS_SIZE) })}
+                    {...fitWords(value.words, { width: room, height, maxSize: sizeUpTo(MAX_WORDS_SIZE * view.scale) })}
                     font={FONTS.semibold}
                     color={color}
                     style={styles.shrinks}
@@ -86,7 +86,7 @@ function StackedHead({ view, card, height, ...valueProps }) {
                 view={view}
                 width={width}
                 height={height - labelHeight * (isNoteBelow ? 2 : 1)}
-                gap={gap}
+                card={card}
                 style={styles.spread}
                 {...valueProps}
             />
@@ -121,8 +121,8 @@ function InlineHead({ view, card, height, ...valueProps }) {
             <ValueRow
                 view={view}
                 width={Math.max(1, innerWidth - captionWidth - gap / 2)}
-                height={Math.min(height, 40 * scale)}
-                gap={gap}
+                height={Math.min(height, MAX_INLINE_VALUE_HEIGHT * scale)}
+                card={card}
                 {...valueProps}
             />
         </View>

@@ -13,6 +13,7 @@ const MINUTE_MS = 60 * 1000;
 const WINDOWS_MS = [MINUTE_MS, 2 * MINUTE_MS, 5 * MINUTE_MS];
 const INLINE_HEAD = { height: 30, needsWidth: 200 };
 const STACKED_HEAD_HEIGHT = 44;
+const HEAD_GAP = 4;
 const LIMIT_COLOR = faded(COLORS.text, 0.4);
 
 /** The shortest window that holds every sample, so that a young trend is more than a speck. */
@@ -58,7 +59,7 @@ export default function TrendView({ view }) {
                 label={t('trend.of', { name })}
                 color={inkOf(view, COLORS.accentText)}
                 width={innerWidth}
-                height={plotHeight}
+                height={plotHeight - HEAD_GAP}
             />
         </Tile>
     );

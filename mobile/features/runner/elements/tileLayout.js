@@ -2,9 +2,12 @@ import { clamp, LINE_HEIGHT, MIN_FONT_SIZE } from './textFit';
 
 const BORDER = 1;
 const MIN_VALUE_HEIGHT = 16;
-const INLINE_FROM_ASPECT = 5.6;
+const LONG_AND_LOW = { aspect: 5.6, maxLines: 4.2 };
 
-/** The padding, corner and small type of a card, and the room inside it. */
+// Room for several digits at this size, so that a number does not change size as it goes from 9 to 10.
+const NUMBER_SIZE_PER_WIDTH = 0.23;
+
+/** The padding, corner and type sizes of a card, and the room inside it. */
 export function cardOf({ width, height, scale }) {
     const paddingVertical = clamp(Math.min(width, height) * 0.13 - 1, 1, 15 * scale);
     const paddingHorizontal = clamp(Math.min(width * 0.085, height * 0.3), 3, 17 * scale);
@@ -15,6 +18,7 @@ export function cardOf({ width, height, scale }) {
         innerHeight: Math.max(1, height - 2 * (paddingVertical + BORDER)),
         labelSize,
         labelHeight: Math.ceil(labelSize * LINE_HEIGHT),
+        numberSize: clamp(width * NUMBER_SIZE_PER_WIDTH, 16, 52 * scale),
         noteSize: Math.max(MIN_FONT_SIZE, labelSize * 0.86),
         gap: clamp(width * 0.04, 2, 12),
     };
@@ -22,5 +26,7 @@ export function cardOf({ width, height, scale }) {
 
 /** Whether the label goes beside the value, as there is no room above it or the card is long and low. */
 export function isInline(card, headHeight) {
-    return headHeight < card.labelHeight + MIN_VALUE_HEIGHT || card.innerWidth / headHeight >= INLINE_FROM_ASPECT;
+    const isLong = card.innerWidth >= headHeight * LONG_AND_LOW.aspect;
+    const isLow = headHeight < card.labelHeight * LONG_AND_LOW.maxLines;
+    return headHeight < card.labelHeight + MIN_VALUE_HEIGHT || (isLong && isLow);
 }
