@@ -14,7 +14,7 @@ const DIGIT_WIDTH = 6;
 const MAX_DECIMALS = 7;
 const MIN_RELATIVE_SPAN = 0.005;
 const TIME_AXIS_HEIGHT = 15;
-const AXES_NEED = { width: 160, height: 84 };
+const AXES_NEED = { width: 120, height: 84 };
 const POINTS_PER_SAMPLE = 2;
 
 const THEME = {

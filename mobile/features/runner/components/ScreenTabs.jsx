@@ -63,7 +63,7 @@ export default function ScreenTabs({ screens, screenId, onOpenScreen, onListScre
 }
 
 const styles = StyleSheet.create({
-    track: { flex: 1, flexDirection: 'row', borderRadius: 999, overflow: 'hidden', backgroundColor: COLORS.track },
+    track: { flex: 1.6, flexDirection: 'row', borderRadius: 999, overflow: 'hidden', backgroundColor: COLORS.track },
     tabs: { flexGrow: 1, paddingHorizontal: 4 },
     target: { flexGrow: 1, height: TOUCH_TARGET, paddingVertical: 4 },
     tab: { flex: 1, paddingHorizontal: 12, borderRadius: 999, alignItems: 'center', justifyContent: 'center' },

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     bar: { paddingHorizontal: 16, paddingTop: GAP, gap: GAP },
     row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
     names: { flex: 1, paddingStart: 2 },
-    trailing: { flex: 1, marginStart: TOUCH_TARGET + GAP, justifyContent: 'flex-end' },
+    trailing: { flex: 1, minWidth: 250, marginStart: TOUCH_TARGET + GAP, justifyContent: 'flex-end' },
     status: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
     pressed: { opacity: 0.6 },
 });

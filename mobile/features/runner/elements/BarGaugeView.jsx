@@ -22,7 +22,7 @@ function warningOf({ condition, severity }, t) {
     const { icon, wording } = PAST_LIMIT[condition];
     const color = SEVERITY_COLORS[severity];
     const render = (size) => <Disc size={size} icon={icon} fill={color} ink={COLORS.onStatus} />;
-    return { color, remark: t(wording), accessory: { height: 22, aspect: 1, render } };
+    return { color, accessory: { height: 22, aspect: 1, render, spoken: t(wording) } };
 }
 
 export default function BarGaugeView({ view }) {
@@ -43,7 +43,7 @@ export default function BarGaugeView({ view }) {
         <Tile
             view={view}
             role="meter"
-            value={warning ? { ...numberValue(view), remark: warning.remark } : numberValue(view)}
+            value={numberValue(view)}
             accessory={warning?.accessory}
             footerHeight={barHeight + gap}
         >

@@ -4,8 +4,6 @@ import Disc from './Disc';
 import Tile from './Tile';
 import { numberValue } from './tileValues';
 
-const PENCIL_NEEDS_WIDTH = 100;
-
 const PENCIL = {
     height: 30,
     aspect: 1,
@@ -13,7 +11,7 @@ const PENCIL = {
 };
 
 export default function NumericInputView({ view }) {
-    const { isOperable, width, t } = view;
+    const { isOperable, t } = view;
     const value = numberValue(view);
     return (
         <Tile
@@ -21,7 +19,7 @@ export default function NumericInputView({ view }) {
             role="button"
             accessibilityHint={t('hint.input')}
             value={isOperable ? { ...value, color: COLORS.accentText } : value}
-            accessory={isOperable && width >= PENCIL_NEEDS_WIDTH ? PENCIL : null}
+            accessory={isOperable ? PENCIL : null}
         />
     );
 }

@@ -25,10 +25,14 @@ export function noteWidth(text, size) {
     return size * (text ? ICON_EM + GAP_EM + emsOf(text) : ICON_EM);
 }
 
-/** An element's note as an icon and words. It is brief where the words would be wider than `width`. */
+/** A note is brief where its full text would be wider than `width`. */
+export function wordsOf(note, size, width) {
+    return noteWidth(note.text, size) <= width ? note.text : note.brief;
+}
+
 export default function StateNote({ note, size, width }) {
     const { icon: Icon, color } = LOOKS[note.kind];
-    const text = noteWidth(note.text, size) <= width ? note.text : note.brief;
+    const text = wordsOf(note, size, width);
     return (
         <View style={[styles.note, { gap: size * GAP_EM }]}>
             <Icon size={size * ICON_EM} color={color} />

@@ -1,6 +1,6 @@
 import { distanceBetween } from '../elements/touches';
 
-export const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 500;
 const SAME_SPOT = 32;
 
 /**

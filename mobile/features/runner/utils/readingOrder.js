@@ -34,7 +34,8 @@ function sectionsOf(rows) {
  */
 export function readingOrder(elements) {
     return sectionsOf(rowsOf(elements)).flatMap((section) => {
-        const columnOf = ({ x, w }) => section.headings.slice(1).filter((heading) => heading.x < x + w).length;
+        // Measured three quarters across, an element that spans the columns comes after them.
+        const columnOf = ({ x, w }) => section.headings.slice(1).filter((heading) => heading.x < x + 0.75 * w).length;
         return section.elements.sort((a, b) => columnOf(a) - columnOf(b));
     });
 }
