@@ -1,5 +1,14 @@
-// The pages work without this script. It adds the copy buttons and shows times in the reader's own zone.
+// The pages work without this script. It guards against double clicks, copies, and shows times in the reader's zone.
 const COPIED_MS = 2000;
+const DOUBLE_CLICK_MS = 1500;
+
+let lastSubmitAt = -Infinity;
+document.addEventListener('submit', (event) => {
+    if (event.timeStamp - lastSubmitAt < DOUBLE_CLICK_MS) {
+        event.preventDefault();
+    }
+    lastSubmitAt = event.timeStamp;
+});
 
 for (const button of document.querySelectorAll('[data-copy]')) {
     const label = [...button.childNodes];

@@ -146,6 +146,10 @@ code,
     overflow-wrap: anywhere;
 }
 
+time {
+    white-space: nowrap;
+}
+
 .dim {
     color: var(--secondary);
 }

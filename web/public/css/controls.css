@@ -212,7 +212,13 @@
     color: inherit;
 }
 
+/* A click beside a dialog closes it, and must not also press what lies under the scrim. */
+body:has(.dialog:popover-open) {
+    pointer-events: none;
+}
+
 .dialog:popover-open {
+    pointer-events: auto;
     display: grid;
     grid-template-columns: minmax(0, 1fr);
     gap: 16px;

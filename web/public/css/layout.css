@@ -166,6 +166,14 @@ a.card:hover {
 }
 
 @media (max-width: 600px) {
+    .top-bar + .page.narrow {
+        padding-top: 16px;
+    }
+
+    .page-header .round + .grow h1 {
+        font-size: 1.25rem;
+    }
+
     .tabs {
         width: 100%;
     }
