@@ -35,15 +35,17 @@ export class PasswordsService {
 
     /** Gives the person, or null. An unknown e-mail address takes as long, and is limited in the same way. */
     async check({ email, password, address }) {
+        const person = await this.db.findOneBy(Person, { email });
+        // Wrong tries count against one password, so somebody who has reset theirs starts afresh.
+        const account = person?.passwordHash ?? email;
         const limits = [
-            [this.#perAccountAndAddress, `${email} ${address}`],
+            [this.#perAccountAndAddress, `${account} ${address}`],
             [this.#perAddress, address],
-            [this.#perAccount, email],
+            [this.#perAccount, account],
         ];
         for (const [limit, key] of limits) {
             await limit.count(key);
         }
-        const person = await this.db.findOneBy(Person, { email });
         if (!(await verify(person?.passwordHash ?? this.#decoyHash, normalised(password)))) {
             return null;
         }

@@ -56,7 +56,7 @@ export class SignInController {
         return visit.redirect('/sign-in', { notice: 'You are signed out.' });
     }
 
-    // The app's sign-in neither uses nor leaves a browser session, or the next person at a shared tablet would inherit it.
+    // The app's sign-in neither uses nor leaves a browser session, which a shared tablet would pass to the next person.
     @Get('auth/sign-in')
     @Bind(CurrentVisit(), Query())
     showToApp(visit, query) {
