@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import useTagList from '../hooks/useTagList.js';
+import FileStep from './FileStep';
+import PreviewStep from './PreviewStep';
+import QuestionsStep from './QuestionsStep';
+
+export default function ImportDialog({ onClose }) {
+    const tagList = useTagList();
+    const [step, setStep] = useState('file');
+    const { list } = tagList;
+
+    async function handleFile(picked) {
+        const opened = await tagList.open(picked);
+        if (opened) {
+            setStep(opened.isWaiting ? 'questions' : 'preview');
+        }
+    }
+
+    if (step === 'file' || !list) {
+        return <FileStep tagList={tagList} onFile={handleFile} onClose={onClose} />;
+    }
+    if (step === 'questions' || list.isWaiting) {
+        return (
+            <QuestionsStep
+                tagList={tagList}
+                onBack={() => setStep('file')}
+                onNext={() => setStep('preview')}
+                onClose={onClose}
+            />
+        );
+    }
+    return (
+        <PreviewStep
+            tagList={tagList}
+            onBack={() => setStep(list.questions.length > 0 ? 'questions' : 'file')}
+            onClose={onClose}
+        />
+    );
+}

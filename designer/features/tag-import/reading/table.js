@@ -1,0 +1,66 @@
+/** How far down a header is looked for, past titles and remarks. */
+export const HEADER_SEARCH_ROWS = 50;
+
+/** "Data Type", "DataType" and "data_type" are all `datatype`. */
+export function keyOf(text) {
+    return String(text)
+        .toLowerCase()
+        .replace(/[^\p{L}\d]/gu, '');
+}
+
+export function isMost(items, test) {
+    return items.filter((item) => test(item)).length > items.length / 2;
+}
+
+/**
+ * The rows below `header` as records: `{ line, isOverlong, numeric }` and the text of each field in `columns`, which
+ * maps a field to its column's index. `numeric` lists the fields that a workbook holds as numbers.
+ */
+export function recordsOf(sheet, header, columns) {
+    const fields = Object.entries(columns);
+    const width = sheet.separator && header ? header.cells.length : Infinity;
+    return sheet.rows.slice(sheet.rows.indexOf(header) + 1).map(({ line, cells }) => {
+        const record = { line, isOverlong: cells.slice(width).some((cell) => cell !== ''), numeric: [] };
+        for (const [field, index] of fields) {
+            record[field] = String(cells[index] ?? '');
+            if (typeof cells[index] === 'number') {
+                record.numeric.push(field);
+            }
+        }
+        return record;
+    });
+}
+
+/**
+ * Finds the first row that has a title for each of the `needed` fields. `titles` has a pattern for each field, which is
+ * put to `keyOf` a cell. Returns `{ header, columns }` or null. A field with no column has the index -1.
+ */
+export function findHeader(sheet, titles, needed) {
+    for (const header of sheet.rows.slice(0, HEADER_SEARCH_ROWS)) {
+        const keys = header.cells.map(keyOf);
+        const indexOf = (field) => keys.findIndex((key) => titles[field].test(key));
+        if (needed.every((field) => indexOf(field) !== -1)) {
+            return { header, columns: Object.fromEntries(Object.keys(titles).map((field) => [field, indexOf(field)])) };
+        }
+    }
+    return null;
+}
+
+/** The records below the header that `findHeader` finds, or null. */
+export function findRecords(sheet, titles, needed) {
+    const found = findHeader(sheet, titles, needed);
+    return found && recordsOf(sheet, found.header, found.columns);
+}
+
+/** The records, with `change` applied to the text of each field. */
+export function mapFields(records, change) {
+    return records.map((record) => {
+        const changed = { ...record };
+        for (const field of Object.keys(record)) {
+            if (typeof record[field] === 'string') {
+                changed[field] = change(record[field]);
+            }
+        }
+        return changed;
+    });
+}
