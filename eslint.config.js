@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.{js,jsx}'];
-const CONFIG_FILES = ['**/*.config.js', 'mobile/plugins/**'];
+const CONFIG_FILES = ['**/*.config.{js,cjs}', 'mobile/plugins/**'];
 
 function folders(names, message) {
     return { regex: `^(@lineside/|(\\.\\./)+)(${names.join('|')})(/|$)`, message };
@@ -38,8 +38,8 @@ const FORBIDDEN_IMPORTS = {
     designer: [
         folders(['gateway', 'server'], 'The designer imports core/ and the app only.'),
         {
-            regex: '^@lineside/mobile/(app|services|features/(?!runner/elements/))',
-            message: 'The designer takes only the element views and tokens of the app.',
+            regex: '^@lineside/mobile/(app|services|features/(?!runner/(elements|utils)/))',
+            message: 'The designer takes only the element views, their rules and the tokens of the app.',
         },
         NO_NODE,
         LUCIDE_SINGLY,

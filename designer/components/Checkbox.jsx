@@ -1,0 +1,39 @@
+import useControl from '../hooks/useControl';
+import styles from './controls.module.css';
+import FieldNote from './FieldNote';
+
+/** `isBare` leaves only the box, for a table's cell. */
+export default function Checkbox({
+    id,
+    label,
+    error,
+    hint,
+    fallback,
+    value = fallback,
+    onChange,
+    isBare = !label,
+    ...inputProps
+}) {
+    const box = (
+        <input
+            {...useControl({ id, label, error })}
+            type="checkbox"
+            className={styles.box}
+            checked={value === true}
+            onChange={(event) => onChange(event.target.checked)}
+            {...inputProps}
+        />
+    );
+    if (isBare) {
+        return box;
+    }
+    return (
+        <label className={styles.checkbox}>
+            {box}
+            <div>
+                {label}
+                <FieldNote error={error} hint={hint} />
+            </div>
+        </label>
+    );
+}

@@ -1,0 +1,5 @@
+.severity {
+    display: flex;
+    align-items: center;
+    gap: 7px;
+}

@@ -1,0 +1,55 @@
+import { LIMITS } from '@lineside/core/project/schema.js';
+import { useMemo, useState } from 'react';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Choices from '../../../components/Choices';
+import Dialog from '../../../components/Dialog';
+import Field from '../../../components/Field';
+import { nearestSize, SIZE_CHOICES, sizeNamed } from '../../../constants/screenSizes';
+import useProject from '../../../hooks/useProject';
+import { tagOf } from '../../../utils/checks';
+import { counted, unusedName } from '../../../utils/words';
+import { addScreens } from '../services/screenCommands';
+import { screensFor } from '../utils/layOut';
+import { withScreensAdded } from '../utils/screenEdits';
+
+const NO_TAGS = [];
+
+/** Adds an empty screen, or with `tagIds` as many screens as an element for each tag takes. */
+export default function NewScreenDialog({ tagIds = NO_TAGS, onClose }) {
+    const project = useProject();
+    const usualName = unusedName('Screen', project.screens);
+    const [name, setName] = useState('');
+    const [sizeName, setSizeName] = useState(nearestSize(project.screens.at(-1)).value);
+    const tags = useMemo(() => tagIds.map((id) => tagOf(project, id)), [project, tagIds]);
+    const screens = screensFor(tags, name.trim() || usualName, sizeNamed(sizeName));
+    const fits = withScreensAdded(project, screens).screens.length <= LIMITS.screens;
+    const hasTags = tags.length > 0;
+
+    function handleAdd() {
+        onClose();
+        addScreens(screens);
+    }
+
+    return (
+        <Dialog
+            title={hasTags ? `Make a screen from ${counted(tags.length, 'tag')}` : 'Add a screen'}
+            onClose={onClose}
+            actions={
+                <Button
+                    label={hasTags ? `Make ${counted(screens.length, 'screen')}` : 'Add'}
+                    variant="primary"
+                    disabled={!fits}
+                    onClick={handleAdd}
+                />
+            }
+        >
+            <Field label="Name" value={name} fallback={usualName} onChange={setName} />
+            <Choices label="Size" options={SIZE_CHOICES} value={sizeName} onChange={setSizeName} />
+            {hasTags && fits && (
+                <Banner message="Writable tags become switches and inputs. Give each input its range, and mark what is critical." />
+            )}
+            {!fits && <Banner tone="warning" message={`A project has at most ${LIMITS.screens} screens.`} />}
+        </Dialog>
+    );
+}

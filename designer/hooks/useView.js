@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { viewStore } from '../services/viewStore';
+
+export default function useView(name) {
+    return useStore(viewStore, (view) => view[name]);
+}
