@@ -8,7 +8,7 @@ import { MAP_FIELDS } from '@lineside/designer/features/tag-import/formats/modbu
 import { FileRefusal } from '@lineside/designer/features/tag-import/reading/errors.js';
 import { checkFileSize } from '@lineside/designer/features/tag-import/reading/limits.js';
 import { readTagList } from '@lineside/designer/features/tag-import/reading/readTagList.js';
-import { takesDeviceWordOrder, typeChoices } from '@lineside/designer/features/tag-import/reading/typeChoices.js';
+import { takesDeviceWordOrder, TYPE_CHOICES } from '@lineside/designer/features/tag-import/reading/typeChoices.js';
 
 const EXIT_REFUSED = 1;
 const EXIT_NEEDS_OPTIONS = 2;
@@ -61,10 +61,8 @@ function parseCommandLine() {
 
 function typeAnswerOf(option) {
     const [, text, type] = /^(.+)=(.+)$/.exec(option) ?? [];
-    if (!typeChoices('modbus').includes(type)) {
-        throw new OptionsError(
-            `--type ${option}: write TEXT=TYPE, where TYPE is one of: ${typeChoices('modbus').join(', ')}.`,
-        );
+    if (!TYPE_CHOICES.includes(type)) {
+        throw new OptionsError(`--type ${option}: write TEXT=TYPE, where TYPE is one of: ${TYPE_CHOICES.join(', ')}.`);
     }
     return [text, type];
 }
@@ -72,7 +70,7 @@ function typeAnswerOf(option) {
 function answersOf(values) {
     return {
         ...Object.fromEntries(QUESTION_IDS.map((id) => [id, values[flagOf(id)]])),
-        types: Object.fromEntries(values.type.map(typeAnswerOf)),
+        types: new Map(values.type.map(typeAnswerOf)),
     };
 }
 

@@ -1,8 +1,7 @@
 export const WESTERN_CODE_PAGE = 'windows-1252';
 
-/** The encodings that a person can choose. */
+/** The Windows code pages that a person can choose. Unicode is told from the bytes. */
 export const ENCODINGS = {
-    'utf-8': 'Unicode (UTF-8)',
     [WESTERN_CODE_PAGE]: 'Western European',
     'windows-1250': 'Central European',
     'windows-1251': 'Cyrillic',

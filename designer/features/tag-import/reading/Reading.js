@@ -17,7 +17,7 @@ function optionNamed(options, answer) {
 export class Reading {
     questions = [];
     unknownTypes = new Set();
-    /** The devices that the file speaks of, as `{ name, protocol }`. Most files have one, with no name. */
+    /** The devices that the file speaks of, as `{ key, name, protocol }`. Most files have one, with no name. */
     sources = [];
     entries = [];
     skipped = [];
@@ -49,11 +49,11 @@ export class Reading {
     /** The `{ dataType, wordOrder }` that a person has given to a type that we do not know. */
     typeGivenTo(text, reason) {
         this.unknownTypes.add(text);
-        const { types = {} } = this.#answers;
-        if (!Object.hasOwn(types, text)) {
+        const choice = this.#answers.types?.get(text);
+        if (!choice) {
             throw new RowRefusal(reason);
         }
-        return fieldsOfTypeChoice(types[text]);
+        return fieldsOfTypeChoice(choice);
     }
 
     /** Calls `read` with each `{ line, name }`, and skips the rows that it refuses. */
@@ -79,16 +79,18 @@ export class Reading {
     /** Takes a tag, or refuses its row. `stated` holds only what the file says of the tag. */
     add({ line, protocol, device = '' }, stated) {
         const tag = tagOfStated(stated, protocol);
-        const key = `${protocol}\n${device}\n${tag.name}`;
+        const source = this.#sourceOf(device, protocol);
+        const key = `${source.key}\n${tag.name}`;
         if (this.#firstLines.has(key)) {
             throw new RowRefusal(`Line ${this.#firstLines.get(key)} has the same name. Rename one of the two.`);
         }
         this.#firstLines.set(key, line);
-        this.entries.push({ line, source: this.#sourceOf(device, protocol), stated, tag });
+        this.entries.push({ key, line, source, stated, tag });
     }
 
     #sourceOf(name, protocol) {
-        const known = this.sources.find((source) => source.name === name && source.protocol === protocol);
+        const key = `${protocol}\n${name}`;
+        const known = this.sources.find((source) => source.key === key);
         if (known) {
             return known;
         }
@@ -97,7 +99,7 @@ export class Reading {
                 `The file names more than ${LIMITS.devices} devices, the most that a project has. Split it.`,
             );
         }
-        this.sources.push({ name, protocol });
+        this.sources.push({ key, name, protocol });
         return this.sources.at(-1);
     }
 }

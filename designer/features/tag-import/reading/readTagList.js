@@ -61,8 +61,9 @@ function codePageSample({ entries, skipped }) {
 }
 
 /**
- * Reads what `openTagFile` opened. `answers` has a value for each question's id, and `types` for unknown types. While
- * `isWaiting`, one of the `questions` is open and there are no rows. An entry is `{ line, source, stated, tag }`.
+ * Reads what `openTagFile` opened. `answers` has a value for each question's id, and the map `types` for unknown types.
+ * While `isWaiting`, one of the `questions` is open and there are no rows.
+ * An entry is `{ key, line, source, stated, tag }`.
  */
 export function readTagList(file, answers = {}) {
     const reading = new Reading(answers);

@@ -1,6 +1,7 @@
 import { tagFaults } from '@lineside/core/project/rules.js';
 import { tagSchema } from '@lineside/core/project/schema.js';
 import { errorOfIssue } from '@lineside/core/project/schemaIssues.js';
+import { FIELD_NAMES } from '../../../constants/fieldNames.js';
 import { RowRefusal } from './errors.js';
 
 // What the wrong encoding leaves: marks for bytes with no meaning, UTF-8 read as a code page, or a Cyrillic or Greek
@@ -32,7 +33,10 @@ export function tagOfStated(stated, protocol) {
     const { data: tag, error } = fieldsSchema.safeParse(withStated({}, stated), { reportInput: true });
     if (error) {
         const [issue] = error.issues;
-        throw new RowRefusal(`Correct the ${issue.path[0]}. ${errorOfIssue(issue).message}`);
+        const field = FIELD_NAMES[issue.path[0]];
+        throw new RowRefusal(
+            issue.input === '' ? `${field} is empty. Fill it in.` : `${field}: ${errorOfIssue(issue).message}`,
+        );
     }
     const [fault] = tagFaults(tag, { protocol });
     if (fault) {

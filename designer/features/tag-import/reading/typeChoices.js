@@ -7,13 +7,10 @@ export function spansRegisters(dataType) {
 }
 
 /** What a person can say an unknown type is: "uint16", or for Modbus also "float32 CDAB". */
-export function typeChoices(protocol) {
-    if (protocol !== 'modbus') {
-        return DATA_TYPES;
-    }
-    const ordered = DATA_TYPES.filter(spansRegisters).flatMap((type) => WORD_ORDERS.map((order) => `${type} ${order}`));
-    return [...DATA_TYPES, ...ordered];
-}
+export const TYPE_CHOICES = [
+    ...DATA_TYPES,
+    ...DATA_TYPES.filter(spansRegisters).flatMap((type) => WORD_ORDERS.map((order) => `${type} ${order}`)),
+];
 
 export function fieldsOfTypeChoice(choice) {
     const [dataType, wordOrder] = choice.split(' ');

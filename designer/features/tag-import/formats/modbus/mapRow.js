@@ -48,7 +48,7 @@ function typeOf(record, map, reading) {
     const unknown = size === '' ? name : `${name}, size ${size}`;
     return reading.typeGivenTo(
         unknown,
-        `It is not clear what “${unknown}” means. Say which type it is, or correct the file.`,
+        `The type is unknown. Say which type “${unknown}” stands for, or correct the file.`,
     );
 }
 
