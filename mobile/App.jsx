@@ -13,6 +13,9 @@ import { RuntimeContext } from './hooks/useRuntime';
 import useStartedRuntime from './hooks/useStartedRuntime';
 import { ROUTES } from './routes';
 
+// One element for every render: ExpoRoot remounts all its screens if it renders again, as when a tablet is turned.
+const ROUTER = <ExpoRoot context={ROUTES} />;
+
 SplashScreen.preventAutoHideAsync();
 
 /** `services` is all that the app needs of the phone: see `services/phone/phoneServices.js`. */
@@ -33,11 +36,7 @@ export default function App({ services }) {
         <GestureHandlerRootView style={styles.root}>
             <StatusBar style="light" />
             {isReady && error && <StartFailure onRetry={retry} />}
-            {isReady && runtime && (
-                <RuntimeContext value={runtime}>
-                    <ExpoRoot context={ROUTES} />
-                </RuntimeContext>
-            )}
+            {isReady && runtime && <RuntimeContext value={runtime}>{ROUTER}</RuntimeContext>}
         </GestureHandlerRootView>
     );
 }
