@@ -2,6 +2,7 @@ import App from '@lineside/mobile/App';
 import { seedApp } from '@lineside/preview/seedApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderAsync } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { projectFileText } from '../buildProject.js';
 import { eventually } from '../eventually.js';
 import { system } from './system.js';
@@ -24,8 +25,13 @@ function emit(name, event) {
 }
 
 function setAppState(appState) {
-    system.appState = appState;
-    return emit('appState.change', appState);
+    return act(async () => system.setAppState(appState));
+}
+
+function rotate() {
+    const { width, height, ...scales } = Dimensions.get('window');
+    const turned = { ...scales, width: height, height: width };
+    return act(async () => Dimensions.set({ window: turned, screen: turned }));
 }
 
 async function seedOf({ device, project, protocol = 'modbus', ...fields }) {
@@ -86,6 +92,7 @@ export async function launchApp({
             await phone.start(startPath);
         },
 
+        rotate,
         goInactive: () => setAppState('inactive'),
         goToBackground: () => setAppState('background'),
         resume: () => setAppState('active'),

@@ -1,4 +1,4 @@
-// Runs before every test file of the app. It mocks only what has native code, and what Metro would provide.
+// Runs before every test file of the app. It stands in for native code, and for what Metro would provide.
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -11,6 +11,15 @@ AppState.addEventListener = (name, listener) => mockSystem.subscribe(`appState.$
 Object.defineProperty(AppState, 'currentState', { configurable: true, get: () => mockSystem.appState });
 
 jest.mock('@lineside/mobile/routes', () => ({ ROUTES: require('./routeContext.js').routeContext() }));
+
+// A key that no language has would otherwise show as itself, and pass unseen.
+jest.mock('@lineside/mobile/services/i18n', () => {
+    const actual = jest.requireActual('@lineside/mobile/services/i18n');
+    function parseMissingKeyHandler(key) {
+        throw new Error(`No wording has the key ${key}.`);
+    }
+    return { ...actual, createI18n: (locale) => actual.createI18n(locale).cloneInstance({ parseMissingKeyHandler }) };
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -13,4 +13,8 @@ export const system = {
         return { remove: () => events.off(name, listener) };
     },
     emit: (name, event) => events.emit(name, event),
+    setAppState(appState) {
+        system.appState = appState;
+        system.emit('appState.change', appState);
+    },
 };

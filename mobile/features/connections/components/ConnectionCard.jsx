@@ -37,9 +37,7 @@ export default function ConnectionCard({ connection, onOpen, onShowActions }) {
                 <View style={styles.heading}>
                     <IconWell icon={MODE_ICONS[connection.mode]} size={48} />
                     <View style={styles.text}>
-                        <AppText preset="cardTitle" numberOfLines={2}>
-                            {connection.name}
-                        </AppText>
+                        <AppText preset="cardTitle">{connection.name}</AppText>
                         <AppText preset="secondary" color={COLORS.secondary}>
                             {kind}
                         </AppText>

@@ -4,11 +4,11 @@ import { COLORS, faded } from '../../../constants/colors';
 
 const OUTLINE = faded(COLORS.sectionLabel, 0.5);
 
-/** A tank, a pump and a valve, wired to a panel. */
+/** A tank, a pump and a valve, wired to a panel. It takes the height that the page has to spare. */
 export default function PlantDrawing() {
     return (
         <View aria-hidden style={styles.frame}>
-            <Svg width="100%" height="100%" viewBox="0 0 350 220">
+            <Svg width="100%" height="100%" viewBox="0 0 350 220" style={StyleSheet.absoluteFill}>
                 <G fill="none" strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
                     <Path d="M2 218H348M24 176V218M84 176V218M54 44V24a10 10 0 0 0-10-10H2" stroke={OUTLINE} />
                     <Rect x={8} y={44} width={92} height={134} rx={20} fill={COLORS.card} stroke={OUTLINE} />
@@ -44,5 +44,5 @@ export default function PlantDrawing() {
 }
 
 const styles = StyleSheet.create({
-    frame: { width: '100%', maxWidth: 420, aspectRatio: 350 / 220, alignSelf: 'center' },
+    frame: { flexGrow: 1, minHeight: 80, width: '100%', maxWidth: 440, alignSelf: 'center' },
 });

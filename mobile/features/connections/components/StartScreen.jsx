@@ -16,9 +16,7 @@ export default function StartScreen() {
                 <Image source={ICON} style={styles.icon} />
                 <AppText preset="cardTitle">{t('common:appName')}</AppText>
             </View>
-            <View style={styles.drawing}>
-                <PlantDrawing />
-            </View>
+            <PlantDrawing />
             <View style={styles.intro}>
                 <AppText role="heading" preset="pageTitle">
                     {t('add')}
@@ -36,7 +34,6 @@ export default function StartScreen() {
 const styles = StyleSheet.create({
     brand: { marginTop: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
     icon: { width: 36, height: 36, borderRadius: 10 },
-    drawing: { flexGrow: 1, justifyContent: 'center' },
     intro: { gap: 6 },
     privacy: { textAlign: 'center' },
 });

@@ -89,7 +89,7 @@ export default function ProjectImport({ connection }) {
                     }
                 />
             )}
-            {offer && <ProjectOffer offer={offer} installed={installed} />}
+            {offer && <ProjectOffer offer={offer} installed={installed} connection={connection} />}
             {installed && (
                 <ProjectSummary
                     title={t('installed')}

@@ -11,7 +11,7 @@ function changeOf(installed, project) {
 }
 
 /** What a source brought: a project and what installing it would replace, or why it cannot be installed. */
-export default function ProjectOffer({ offer: { origin, project, problems }, installed }) {
+export default function ProjectOffer({ offer: { origin, project, problems }, installed, connection }) {
     const { t } = useTranslation('projects');
     if (!project) {
         return (
@@ -22,9 +22,12 @@ export default function ProjectOffer({ offer: { origin, project, problems }, ins
         );
     }
     const change = installed && changeOf(installed, project);
+    const fileHost = project.devices[0].host;
+    const isForOtherHost = connection.mode === 'direct' && fileHost !== connection.host;
     return (
         <>
             <ProjectSummary title={t('ready')} project={project} note={origin} />
+            {isForOtherHost && <Banner message={t('otherHost', { fileHost, host: connection.host })} />}
             {change && <Banner tone={change === 'other' ? 'warning' : 'info'} message={t(`changes.${change}`)} />}
         </>
     );

@@ -18,11 +18,14 @@ import useErrorText from '../../../../hooks/useErrorText';
  */
 export default function EditorPage({ isNew, test, testResult, save, savedId, children }) {
     const { t } = useTranslation('connections');
+    const errorText = useErrorText();
     const { isDirty, isLoading } = useFormState();
+    const outcome = test.error ? { error: test.error } : testResult;
 
     const footer = (
         <>
-            <Outcome saveError={save.error} testError={test.error ?? testResult?.error} testResult={testResult} />
+            {save.error && <Banner tone="error" title={t('editor.saveFailed')} message={errorText(save.error)} />}
+            {outcome && <TestOutcome {...outcome} />}
             <Columns>
                 <Button
                     label={t(test.isBusy ? 'editor.testing' : 'editor.test')}
@@ -63,18 +66,12 @@ export default function EditorPage({ isNew, test, testResult, save, savedId, chi
     );
 }
 
-function Outcome({ saveError, testError, testResult }) {
+function TestOutcome({ roundTripMs, error }) {
     const { t } = useTranslation('connections');
     const errorText = useErrorText();
-    if (saveError) {
-        return <Banner tone="error" title={t('editor.saveFailed')} message={errorText(saveError)} />;
+    if (error) {
+        return <Banner tone="error" title={t('editor.testFailed')} message={errorText(error)} />;
     }
-    if (testError) {
-        return <Banner tone="error" title={t('editor.testFailed')} message={errorText(testError)} />;
-    }
-    if (!testResult) {
-        return null;
-    }
-    const milliseconds = Math.max(1, Math.round(testResult.roundTripMs));
+    const milliseconds = Math.max(1, Math.round(roundTripMs));
     return <Banner tone="good" title={t('editor.testPassed')} message={t('editor.roundTrip', { milliseconds })} />;
 }

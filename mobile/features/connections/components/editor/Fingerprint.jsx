@@ -21,5 +21,6 @@ export default function Fingerprint({ label, hex }) {
 
 const styles = StyleSheet.create({
     fingerprint: { gap: 4 },
-    digits: { lineHeight: 20 },
+    // Eight groups to a line.
+    digits: { maxWidth: 330, lineHeight: 20 },
 });
