@@ -21,6 +21,7 @@ export const PROJECT_ERRORS = {
     listTooLong: 'There can be at most {{limit}}.',
 
     idRepeated: 'This id is used twice.',
+    hostInvalid: 'Enter an IP address or a host name, without a port.',
     deviceMissing: 'Choose one of the project’s devices.',
     tagMissing: 'Choose one of the project’s tags.',
     screenMissing: 'Choose one of the project’s screens.',

@@ -3,6 +3,8 @@ import { unitIdSchema, WORD_ORDERS } from '../protocols/modbus/options.js';
 import { PROTOCOLS } from '../protocols/protocols.js';
 import { DATA_TYPES } from './dataTypes.js';
 import { BUTTON_ACTIONS, ELEMENT_KINDS } from './elementKinds.js';
+import { projectError } from './errors.js';
+import { isHost } from './host.js';
 
 export const PROJECT_FORMAT = 1;
 
@@ -23,6 +25,12 @@ const MAX_DESIGN_UNITS = 10000;
 
 const id = z.string().min(1).max(64);
 const name = z.string().min(1).max(200);
+const host = z
+    .string()
+    .trim()
+    .min(1, { abort: true })
+    .max(253)
+    .refine(isHost, { params: { error: projectError('hostInvalid') } });
 const position = z.int().min(0).max(MAX_DESIGN_UNITS);
 const extent = z.int().min(1).max(MAX_DESIGN_UNITS);
 
@@ -33,7 +41,7 @@ export const deviceSchema = z.discriminatedUnion(
             id,
             name,
             protocol: z.literal(protocol),
-            host: z.string().trim().min(1).max(253),
+            host,
             port: z.int().min(1).max(65535).default(defaultPort),
             options: optionsSchema.prefault({}),
         }),
