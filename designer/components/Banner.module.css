@@ -11,10 +11,12 @@
 .banner > button {
     align-self: center;
 }
+
 .words {
     flex: 1;
     overflow-wrap: anywhere;
 }
+
 .title {
     font-family: var(--semibold);
 }

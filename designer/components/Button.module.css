@@ -21,6 +21,7 @@
 .button:enabled:hover {
     filter: brightness(1.15);
 }
+
 .button:enabled:active,
 .iconButton:enabled:active {
     opacity: 0.7;
@@ -30,16 +31,20 @@
     background: var(--accent);
     color: var(--onAccent);
 }
+
 .secondary {
     background: var(--strongFill);
 }
+
 .secondary:enabled:hover {
     background: color-mix(in srgb, var(--text) 16%, transparent);
 }
+
 .danger {
     background: var(--error);
     color: var(--onStatus);
 }
+
 .plain {
     padding: 0 10px;
     color: var(--accentText);
@@ -51,10 +56,12 @@
     border-radius: 9px;
     color: var(--secondary);
 }
+
 .plain:enabled:hover,
 .iconButton:enabled:hover {
     background: var(--track);
 }
+
 .iconButton:enabled:hover {
     color: var(--text);
 }

@@ -11,14 +11,13 @@ export default function Checkbox({
     fallback,
     value = fallback,
     onChange,
-    isBare = !label,
+    isBare = false,
     ...inputProps
 }) {
     const box = (
         <input
             {...useControl({ id, label, error })}
             type="checkbox"
-            className={styles.box}
             checked={value === true}
             onChange={(event) => onChange(event.target.checked)}
             {...inputProps}

@@ -14,7 +14,6 @@ export default function Choices({ id, label, error, options, fallback, value = f
                     <input
                         type="radio"
                         name={name}
-                        className={styles.box}
                         checked={option.value === value}
                         onChange={() => onChange(option.value)}
                     />

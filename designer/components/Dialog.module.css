@@ -13,6 +13,7 @@
     display: flex;
     flex-direction: column;
 }
+
 .dialog::backdrop {
     background: var(--scrim);
 }
@@ -21,6 +22,7 @@
     padding: 22px 60px 12px 22px;
     overflow-wrap: anywhere;
 }
+
 .close {
     position: absolute;
     top: 18px;
@@ -34,6 +36,7 @@
     padding: 2px 22px 22px;
     overflow-y: auto;
 }
+
 .actions {
     display: flex;
     justify-content: flex-end;

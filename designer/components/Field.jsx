@@ -3,7 +3,7 @@ import styles from './controls.module.css';
 import FieldNote from './FieldNote';
 import TextInput from './TextInput';
 
-/** A control with its label above, and its error or hint below. */
+/** A control with its label above, and its error and hint below. */
 export default function Field({ control: Control = TextInput, hint, ...controlProps }) {
     const ownId = useId();
     const { id = ownId, label, error } = controlProps;

@@ -1,6 +1,10 @@
 import styles from './controls.module.css';
 
 export default function FieldNote({ error, hint }) {
-    const note = error ?? hint;
-    return note ? <p className={error ? styles.error : styles.hint}>{note}</p> : null;
+    return (
+        <>
+            {error && <p className={styles.error}>{error}</p>}
+            {hint && <p className={styles.hint}>{hint}</p>}
+        </>
+    );
 }

@@ -5,9 +5,11 @@
     border-radius: 14px;
     background: var(--card);
 }
+
 .list li + li {
     border-top: 1px solid var(--border);
 }
+
 .place {
     display: flex;
     align-items: center;
@@ -18,9 +20,11 @@
     color: var(--secondary);
     outline-offset: -2px;
 }
+
 button.place:hover {
     background: var(--faintFill);
 }
+
 .words {
     display: grid;
     flex: 1;
@@ -28,6 +32,7 @@ button.place:hover {
     color: var(--text);
     font-family: var(--medium);
 }
+
 .message {
     color: var(--secondary);
     font: 12px/1.5 var(--regular);

@@ -6,6 +6,7 @@
     border-left: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .header {
     display: flex;
     flex: none;
@@ -14,9 +15,11 @@
     padding: 0 10px 0 16px;
     border-bottom: 1px solid var(--border);
 }
+
 .header h3 {
     flex: 1;
 }
+
 .body {
     display: flex;
     flex-direction: column;
@@ -24,6 +27,7 @@
     padding: 16px;
     overflow-y: auto;
 }
+
 .body > h4 {
     margin: 4px -16px -2px;
     padding: 16px 16px 0;

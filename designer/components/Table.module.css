@@ -13,6 +13,7 @@
 .table {
     min-width: min-content;
 }
+
 .head,
 .row {
     display: grid;
@@ -37,10 +38,12 @@
     display: flex;
     padding-left: 10px;
 }
+
 .row:hover,
 .row:focus-within {
     background: var(--faintFill);
 }
+
 .row.selected {
     background: color-mix(in srgb, var(--accent) 16%, transparent);
 }
@@ -67,6 +70,7 @@
     padding: 4px 10px;
     contain: inline-size;
 }
+
 .row[tabindex] {
     cursor: pointer;
     outline-offset: -2px;

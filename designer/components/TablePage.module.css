@@ -6,11 +6,13 @@
     min-width: 0;
     padding: 20px;
 }
+
 .header {
     display: flex;
     align-items: flex-end;
     gap: 10px;
 }
+
 .title {
     flex: 1;
     white-space: nowrap;

@@ -4,17 +4,21 @@
     gap: 6px;
     min-width: 0;
 }
+
 .label {
     font: 12px/1.45 var(--medium);
 }
+
 .hint,
 .error {
     font-size: 12px;
     overflow-wrap: anywhere;
 }
+
 .hint {
     color: var(--secondary);
 }
+
 .error {
     color: var(--error);
 }
@@ -25,6 +29,7 @@
     grid-auto-flow: column;
     gap: 10px;
 }
+
 .columns:empty {
     display: none;
 }
@@ -44,9 +49,11 @@
 .input::placeholder {
     color: var(--sectionLabel);
 }
+
 .input:enabled:hover {
     border-color: color-mix(in srgb, var(--text) 24%, transparent);
 }
+
 .input[aria-invalid='true']:enabled {
     border-color: var(--error);
     outline-color: var(--error);
@@ -59,11 +66,13 @@
     align-items: center;
     min-width: 0;
 }
+
 .select select {
     padding-right: 24px;
     appearance: none;
     cursor: pointer;
 }
+
 .select option {
     background: var(--raised);
 }
@@ -86,33 +95,26 @@
     color: var(--sectionLabel);
     pointer-events: none;
 }
+
 .search input {
     height: 36px;
     padding-left: 34px;
 }
 
-.box {
-    flex: none;
-    width: 16px;
-    height: 16px;
-    margin: 1px 0;
-    cursor: pointer;
-}
-.box:disabled {
-    cursor: not-allowed;
-}
 .checkbox,
 .choice {
     display: flex;
     gap: 10px;
     cursor: pointer;
 }
+
 .choice {
     padding: 10px 12px;
     border: 1px solid var(--border);
     border-radius: 12px;
     background: var(--faintFill);
 }
+
 .choice:has(:checked) {
     border-color: var(--accent);
     background: color-mix(in srgb, var(--accent) 14%, transparent);
@@ -141,6 +143,7 @@
     background: var(--accent);
     color: var(--onAccent);
 }
+
 textarea.input {
     height: auto;
     padding-block: 7px;

@@ -28,7 +28,7 @@ const STAND_INS = {
 const titleSchema = projectSchema.pick({ name: true, version: true });
 const bareScreenSchema = screenSchema.omit({ elements: true });
 
-export function twoWaysSentence(text) {
+function twoWaysSentence(text) {
     return `${text} reads two ways. Write ${text.replace(',', '')} or ${text.replace(',', '.')}.`;
 }
 
@@ -39,16 +39,19 @@ function sentenceOf(issue) {
 function check(item, schema, standIns, ruleFaultsOf = () => []) {
     const parsed = schema.safeParse(item, { reportInput: true });
     const faults = {};
-    const mended = {};
-    for (const issue of parsed.error?.issues ?? []) {
+    if (parsed.success) {
+        for (const { field, error } of ruleFaultsOf(parsed.data)) {
+            faults[field] ??= error.message;
+        }
+        return { value: parsed.data, faults };
+    }
+    const mended = { ...item };
+    for (const issue of parsed.error.issues) {
         faults[issue.path.at(-1)] ??= sentenceOf(issue);
         mended[issue.path[0]] = standIns[issue.path[0]];
     }
-    const value = parsed.data ?? schema.parse({ ...item, ...mended });
-    for (const { field, error } of ruleFaultsOf(value)) {
-        faults[field] ??= error.message;
-    }
-    return { value, faults };
+    const rest = check(mended, schema, standIns, ruleFaultsOf);
+    return { value: rest.value, faults: { ...rest.faults, ...faults } };
 }
 
 /** An edit replaces the item that it changes, so every other item keeps its result. */

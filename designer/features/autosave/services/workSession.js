@@ -6,12 +6,15 @@ import { Autosave } from './Autosave';
 
 const NAME = 'lineside-designer';
 
-/** `phase` is 'waiting' for another tab, 'loading' or 'editing'. `failure` is why the work is not being kept. */
-export const sessionStore = createStore(() => ({ phase: 'waiting', failure: null }));
+/**
+ * `phase` is 'waiting' for another tab, 'loading' or 'editing'. `isKept` tells whether the latest change is
+ * stored, and `failure` why it could not be.
+ */
+export const sessionStore = createStore(() => ({ phase: 'waiting', isKept: true, failure: null }));
 
 const database = openDatabase(NAME, 'work');
 const storage = { getMany: (keys) => getMany(keys, database), setMany: (entries) => setMany(entries, database) };
-const autosave = new Autosave(storage, (failure) => sessionStore.setState({ failure }));
+const autosave = new Autosave(storage, (failure) => sessionStore.setState({ failure, isKept: autosave.isUpToDate }));
 const otherTabs = new BroadcastChannel(NAME);
 
 /** Asks the tab that has the work to hand it over. */
@@ -20,7 +23,7 @@ export function askForWork() {
 }
 
 function wouldLoseWork() {
-    return hasUnsavedWork() && (!autosave.isUpToDate || sessionStore.getState().failure !== null);
+    return hasUnsavedWork() && !sessionStore.getState().isKept;
 }
 
 /** Loads the stored work and keeps every change to it. Returns the function that stops that. */
@@ -34,12 +37,13 @@ async function resumeWork() {
         }
     } catch (failure) {
         // Work that could not be read is not written over.
-        sessionStore.setState({ failure });
-        return () => sessionStore.setState({ failure: null });
+        sessionStore.setState({ failure, isKept: false });
+        return () => sessionStore.setState({ failure: null, isKept: true });
     }
-    return projectStore.subscribe((state) =>
-        autosave.keep({ project: state.project, isSaved: !hasUnsavedWork(state) }),
-    );
+    return projectStore.subscribe((state) => {
+        sessionStore.setState({ isKept: false });
+        autosave.keep({ project: state.project, isSaved: !hasUnsavedWork(state) });
+    });
 }
 
 async function editUntilHandedOver() {

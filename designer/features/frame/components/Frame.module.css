@@ -3,10 +3,12 @@
     flex-direction: column;
     height: 100vh;
 }
+
 .notices:not(:empty) {
     padding: 10px;
     border-bottom: 1px solid var(--border);
 }
+
 .body,
 .page {
     display: flex;
@@ -25,6 +27,7 @@
     border-bottom: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .mark {
     display: grid;
     flex: none;
@@ -32,16 +35,19 @@
     width: 80px;
     margin-right: 8px;
 }
+
 .project {
     display: grid;
     flex: 1;
     min-width: 0;
 }
+
 .product {
     flex: none;
     color: var(--secondary);
     font-size: 11px;
 }
+
 .name {
     display: flex;
     align-items: baseline;
@@ -49,6 +55,7 @@
     min-width: 0;
     min-height: 20px;
 }
+
 .tools {
     display: flex;
     gap: 2px;
@@ -65,6 +72,7 @@
     border-right: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .rail button {
     position: relative;
     display: grid;
@@ -75,14 +83,17 @@
     color: var(--secondary);
     font: 11px var(--medium);
 }
+
 .rail button:hover {
     background: var(--faintFill);
     color: var(--text);
 }
+
 .rail button[aria-selected='true'] {
     background: color-mix(in srgb, var(--accent) 25%, transparent);
     color: var(--accentText);
 }
+
 .dot {
     position: absolute;
     top: 7px;
@@ -98,6 +109,7 @@
     grid-template-columns: 1fr 1fr;
     column-gap: 32px;
 }
+
 .shortcuts div {
     display: flex;
     align-items: center;
@@ -105,6 +117,7 @@
     height: 40px;
     border-top: 1px solid var(--border);
 }
+
 .shortcuts kbd {
     margin-left: 4px;
     padding: 3px 7px;

@@ -10,7 +10,8 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import useProject from '../../../hooks/useProject';
 import useShortcut from '../../../hooks/useShortcut';
-import { hasUnsavedWork, projectStore, redo, undo } from '../../../services/projectStore';
+import { projectStore, redo, undo } from '../../../services/projectStore';
+import SaveState from '../../autosave/components/SaveState';
 import { openProject, saveOrShowProblems, startNewProject } from '../../files/services/fileCommands';
 import ProblemsChip from '../../problems/components/ProblemsChip';
 import styles from './Frame.module.css';
@@ -21,7 +22,6 @@ const MARK_SIZE = { width: 28, height: 28 };
 
 export default function TopBar() {
     const name = useProject((project) => project.name);
-    const isUnsaved = useStore(projectStore, hasUnsavedWork);
     const canUndo = useStore(projectStore.temporal, ({ pastStates }) => pastStates.length > 0);
     const canRedo = useStore(projectStore.temporal, ({ futureStates }) => futureStates.length > 0);
 
@@ -39,7 +39,9 @@ export default function TopBar() {
                 <span className={styles.product}>Lineside Designer</span>
                 <span className={styles.name}>
                     <strong className="oneLine">{name}</strong>
-                    {isUnsaved && <span className={styles.product}>Not saved to a file yet</span>}
+                    <span className={styles.product}>
+                        <SaveState />
+                    </span>
                 </span>
             </div>
             <div className={styles.tools}>

@@ -4,6 +4,7 @@
     grid-template: 49px minmax(0, 1fr) / minmax(0, 1fr);
     min-width: 0;
 }
+
 .toolbar {
     display: flex;
     align-items: center;
@@ -12,9 +13,11 @@
     border-bottom: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .toolbar select {
     width: 220px;
 }
+
 .room {
     position: relative;
     overflow: clip;
@@ -40,9 +43,11 @@
     height: 100%;
     margin: 0 auto;
 }
+
 .placed {
     position: absolute;
 }
+
 .note {
     position: absolute;
     inset: auto 16px 16px;
@@ -54,15 +59,14 @@
     display: grid;
     gap: 6px;
 }
-.tag input[type='range'] {
-    margin: 0;
-}
+
 .value {
     display: grid;
     grid-template-columns: minmax(0, 1fr) 96px;
     align-items: center;
     gap: 10px;
 }
+
 .value input {
     justify-self: end;
     text-align: end;

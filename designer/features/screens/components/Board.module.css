@@ -8,6 +8,7 @@
     user-select: none;
     touch-action: none;
 }
+
 .extent {
     position: relative;
     margin: auto;
@@ -36,10 +37,12 @@
     position: absolute;
     cursor: move;
 }
+
 .element:hover,
 .element[aria-pressed='true'] {
     box-shadow: 0 0 0 var(--px) var(--accentText);
 }
+
 .ghost,
 .frame,
 .guide,
@@ -50,22 +53,27 @@
     position: absolute;
     pointer-events: none;
 }
+
 .ghost {
     opacity: 0.75;
 }
+
 .ghost,
 .frame,
 .marquee {
     box-shadow: 0 0 0 var(--px) var(--accentText);
 }
+
 .marquee {
     background: color-mix(in srgb, var(--accent) 18%, transparent);
 }
+
 .guide {
     min-width: var(--px);
     min-height: var(--px);
     background: var(--running);
 }
+
 .invitation {
     inset: 0;
     display: grid;
@@ -79,6 +87,7 @@
 .readout {
     transform: translate(-50%, -50%) scale(calc(1 / var(--zoom)));
 }
+
 .flag {
     top: 0;
     left: calc(100% - 22 * var(--px));
@@ -112,31 +121,38 @@
     background: var(--onAccent);
     pointer-events: auto;
 }
+
 .handle::after {
     content: '';
     position: absolute;
     inset: -5px;
 }
+
 .handle[data-handle*='n'] {
     top: 0;
     cursor: ns-resize;
 }
+
 .handle[data-handle*='s'] {
     top: 100%;
     cursor: ns-resize;
 }
+
 .handle[data-handle*='w'] {
     left: 0;
     cursor: ew-resize;
 }
+
 .handle[data-handle*='e'] {
     left: 100%;
     cursor: ew-resize;
 }
+
 .handle[data-handle='nw'],
 .handle[data-handle='se'] {
     cursor: nwse-resize;
 }
+
 .handle[data-handle='ne'],
 .handle[data-handle='sw'] {
     cursor: nesw-resize;

@@ -16,6 +16,7 @@ import { layoutHint } from '../utils/layoutHint';
 import { PICKER_RULES } from '../utils/pickerRules';
 import SelectionActions from './SelectionActions';
 
+const BOX_FIELDS = ['x', 'y', 'w', 'h'];
 const KIND_CHOICES = Object.entries(KINDS).map(([value, { name }]) => ({ value, label: name }));
 
 const ACTIONS = [
@@ -30,7 +31,7 @@ export default function ElementInspector({ draft, screen, project }) {
     const hint = layoutHint(element, screen);
     const usualLabel = (tagOf(project, element.tagId) ?? byId(project.screens).get(element.targetScreenId))?.name;
     // An opened file can have a wrong value in a field that this kind does not use.
-    const has = (name) => KINDS[element.kind].fields.includes(name) || name in faults;
+    const has = (name) => [...BOX_FIELDS, ...KINDS[element.kind].fields].includes(name) || name in faults;
     const numbers = (...names) => (
         <Columns>
             {names.filter(has).map((name) => (
@@ -41,6 +42,7 @@ export default function ElementInspector({ draft, screen, project }) {
 
     return (
         <SidePanel title={KINDS[element.kind].name} actions={<SelectionActions />}>
+            {hint && <Banner tone="warning" message={hint} />}
             {has('tagId') && (
                 <Field
                     {...field('tagId')}
@@ -60,9 +62,9 @@ export default function ElementInspector({ draft, screen, project }) {
             {has('action') && <Choices {...field('action')} options={ACTIONS} />}
             {numbers('onValue', 'offValue')}
             {has('critical') && <Checkbox {...field('critical')} hint="The operator slides to confirm each write." />}
-            <h4 className="sectionLabel">Place and size</h4>
-            {numbers('x', 'y', 'w', 'h')}
-            {hint && <Banner tone="warning" message={hint} />}
+            <h4 className="sectionLabel">Layout</h4>
+            {numbers('x', 'y')}
+            {numbers('w', 'h')}
             <Field
                 {...field('kind')}
                 control={Select}

@@ -16,12 +16,14 @@
     padding-bottom: 10px;
     overflow: hidden auto;
 }
+
 .kind {
     position: relative;
     height: 86px;
     border-radius: 12px;
     background: var(--background);
 }
+
 .kind > button {
     position: absolute;
     inset: 0;
@@ -35,10 +37,12 @@
     cursor: grab;
     touch-action: none;
 }
+
 .kind > button:hover {
     border-color: var(--accent);
     color: var(--text);
 }
+
 .thumbnail {
     position: absolute;
     top: 34px;
@@ -51,6 +55,7 @@
     flex: 1;
     overflow-y: auto;
 }
+
 .tag {
     position: absolute;
     display: grid;
@@ -60,9 +65,11 @@
     border-radius: 10px;
     cursor: grab;
 }
+
 .tag:hover {
     background: var(--softFill);
 }
+
 .tag small {
     font-size: 11px;
 }

@@ -6,12 +6,14 @@
     height: 48px;
     padding: 0 10px 0 16px;
 }
+
 .list {
     flex: none;
     max-height: 27vh;
     padding: 0 10px 10px;
     overflow-y: auto;
 }
+
 .row {
     display: flex;
     align-items: center;
@@ -23,15 +25,18 @@
     color: var(--secondary);
     user-select: none;
 }
+
 .row:hover {
     background: var(--faintFill);
     color: var(--text);
 }
+
 .row[aria-current='true'] {
     background: color-mix(in srgb, var(--accent) 25%, transparent);
     color: var(--text);
     font-family: var(--medium);
 }
+
 .start {
     margin-left: auto;
     padding: 1px 7px;

@@ -6,12 +6,14 @@
     border-right: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .workbench {
     display: flex;
     flex: 1;
     flex-direction: column;
     min-width: 0;
 }
+
 .room {
     flex: 1;
     min-height: 0;
@@ -30,14 +32,17 @@
     border-bottom: 1px solid var(--border);
     background: var(--sheet);
 }
+
 .spacer {
     flex: 1;
 }
+
 .divider {
     height: 20px;
     margin: 0 6px;
     border-left: 1px solid var(--strongFill);
 }
+
 .zoom {
     min-width: 38px;
     color: var(--secondary);
@@ -50,6 +55,7 @@
     place-items: center;
     cursor: grabbing;
 }
+
 .carried {
     padding: 7px 12px;
     border-radius: 999px;

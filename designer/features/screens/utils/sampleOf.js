@@ -7,7 +7,9 @@ const TREND_SAMPLES = 31;
 const TREND_STEP_MS = 2000;
 
 /** A number that looks at home in an element's range. */
-export function sampleNumberOf({ min = 0, max = min + 100 }, share = SHARE_OF_RANGE) {
+export function sampleNumberOf(element, share = SHARE_OF_RANGE) {
+    const min = element.min ?? Math.min(0, element.max ?? 0);
+    const max = element.max ?? min + 100;
     return min + (max - min) * share;
 }
 
@@ -33,7 +35,8 @@ function waveOf(element) {
 /** The props that make an element look alive on the canvas. */
 export function sampleOf(element, boundTag) {
     const tag = drawableTag(element, boundTag);
-    const number = KINDS[element.kind].fields.includes('onValue') ? element.onValue : sampleNumberOf(element);
+    const stateValue = element.kind === 'pushButton' ? element.offValue : element.onValue;
+    const number = KINDS[element.kind].fields.includes('onValue') ? stateValue : sampleNumberOf(element);
     const value = { string: 'Text', bool: number === 1 }[tag?.dataType] ?? number;
     return {
         tag,

@@ -3,6 +3,7 @@
     flex: 1;
     overflow-y: auto;
 }
+
 .columns {
     display: flex;
     align-items: center;
@@ -12,18 +13,22 @@
     margin: auto;
     padding: 28px 40px;
 }
+
 .main {
     display: grid;
     flex: 0 1 760px;
     gap: 24px;
 }
+
 .main h1 {
     margin-bottom: 6px;
     font-size: 32px;
 }
+
 .main > header p {
     font-size: 14px;
 }
+
 .title {
     display: grid;
     grid-template-columns: 1fr 180px;
@@ -34,6 +39,7 @@
     display: grid;
     gap: 10px;
 }
+
 .step {
     display: flex;
     align-items: center;
@@ -44,21 +50,26 @@
     border-radius: 18px;
     background: var(--card);
 }
+
 .step[aria-current='step'] {
     border-color: var(--accent);
 }
+
 .words {
     display: grid;
     flex: 1;
     gap: 2px;
 }
+
 .words p {
     max-width: 350px;
 }
+
 .action {
     display: grid;
     width: 160px;
 }
+
 .number {
     display: grid;
     flex: none;
@@ -70,10 +81,12 @@
     background: var(--strongFill);
     font: 14px var(--semibold);
 }
+
 .step[aria-current='step'] .number {
     background: var(--accent);
     color: var(--onAccent);
 }
+
 .done {
     background: color-mix(in srgb, var(--running) 18%, transparent);
     color: var(--running);

@@ -6,6 +6,7 @@ import { hasUnsavedWork, projectStore } from '../../../services/projectStore';
 import { goTo } from '../../../services/viewStore';
 import { saveOrShowProblems } from '../../files/services/fileCommands';
 import { problemsOf } from '../../problems/utils/problemsOf';
+import ImportTagsButton from '../../tag-import/components/ImportTagsButton';
 import styles from './StartPage.module.css';
 
 function PageButton({ page, ...buttonProps }) {
@@ -18,7 +19,7 @@ const STEPS = [
         hint: 'As exported from TIA Portal, Studio 5000 or Kepware, or a vendor’s Modbus map.',
         isDone: ({ project }) => project.tags.length > 0,
         aside: <PageButton page="tags" label="Type them" variant="plain" />,
-        renderAction: (variant) => <PageButton page="tags" label="Add tags" variant={variant} />,
+        renderAction: (variant) => <ImportTagsButton variant={variant} />,
     },
     {
         title: 'Say where the PLC is',

@@ -1,5 +1,6 @@
 import { isReadOnlyArea } from '@lineside/core/project/binding.js';
 import { isNumeric } from '@lineside/core/project/dataTypes.js';
+import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useState } from 'react';
 import Checkbox from '../../../components/Checkbox';
@@ -54,7 +55,6 @@ export default memo(function TagRow({ tag, devices, hasModbus, uses, isTicked, o
         >
             <input
                 type="checkbox"
-                className={styles.tick}
                 aria-label="Select"
                 checked={isTicked}
                 onChange={({ nativeEvent }) => onTick(tag.id, { isRange: nativeEvent.shiftKey })}
@@ -70,7 +70,9 @@ export default memo(function TagRow({ tag, devices, hasModbus, uses, isTicked, o
             )}
             <Select {...field('dataType')} options={DATA_TYPE_CHOICES} />
             {isReadOnlyArea(tag.area) && !faults.writable ? (
-                <Checkbox isBare label="Writable" value={false} disabled title="This area cannot be written." />
+                <span role="img" title="This area cannot be written" className={styles.locked}>
+                    <Lock size={15} />
+                </span>
             ) : (
                 <Checkbox {...field('writable')} isBare />
             )}

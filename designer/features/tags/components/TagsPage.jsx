@@ -11,6 +11,8 @@ import { addItem } from '../../../services/addItem';
 import { newTag } from '../../../utils/newItems';
 import { countUses } from '../../../utils/uses';
 import AddDeviceButton from '../../devices/components/AddDeviceButton';
+import ExportTagsButton from '../../tag-import/components/ExportTagsButton';
+import ImportTagsButton from '../../tag-import/components/ImportTagsButton';
 import useTicks from '../hooks/useTicks';
 import { searchTextOf } from '../utils/tagText';
 import TagRow from './TagRow';
@@ -75,13 +77,20 @@ export default function TagsPage() {
                     onTick={tick}
                 />
             )}
-            actions={<>{addButton}</>}
+            actions={
+                <>
+                    <ImportTagsButton />
+                    <ExportTagsButton />
+                    {addButton}
+                </>
+            }
             empty={
                 <EmptyState
                     icon={Tags}
                     title="No tags yet"
                     hint="Import the list from TIA Portal, Studio 5000, Kepware or a Modbus map, or type the tags in."
                 >
+                    <ImportTagsButton variant="primary" />
                     {addButton}
                 </EmptyState>
             }

@@ -1,33 +1,38 @@
-.tick {
-    width: 16px;
-    height: 16px;
-    margin: 0;
-    cursor: pointer;
+.locked {
+    display: flex;
+    padding-left: 1px;
+    color: var(--sectionLabel);
 }
+
 .rowActions {
     display: flex;
     justify-content: flex-end;
 }
+
 .details {
     display: flex;
     flex-wrap: wrap;
     gap: 6px 24px;
     padding-left: 38px;
 }
+
 .detail {
     display: flex;
     align-items: center;
     gap: 10px;
     white-space: nowrap;
 }
+
 .detail input {
     width: 130px;
 }
+
 .bar {
     display: flex;
     align-items: center;
     gap: 10px;
 }
+
 .bar p {
     flex: 1;
 }
