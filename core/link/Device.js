@@ -107,6 +107,9 @@ export class Device {
             return null;
         } catch (cause) {
             const error = explained(cause);
+            if (error.code === 'writeUncertain') {
+                return notConfirmed(error);
+            }
             if (!MAY_HAVE_BEEN_APPLIED.includes(error.code)) {
                 return refused(error);
             }

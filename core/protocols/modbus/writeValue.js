@@ -1,4 +1,4 @@
-import { badReply, wireError } from '../shared/errors.js';
+import { wireError } from '../shared/errors.js';
 import {
     checkEcho,
     dataOfRead,
@@ -25,9 +25,8 @@ async function sendWrite(ask, request) {
         case EXCEPTIONS.acknowledge:
             return;
         case EXCEPTIONS.noReplyFromUnit:
-            throw wireError('timeout');
         case EXCEPTIONS.deviceFailure:
-            throw badReply('the device failed while it carried out the write');
+            throw wireError('writeUncertain');
         default:
             throw error;
     }

@@ -124,13 +124,14 @@ test.each([
     { exception: 0x06, outcome: 'refused' },
     { exception: 0x0a, outcome: 'refused' },
     { exception: 0x0b, outcome: 'notConfirmed' },
-])('a write that gets exception $exception is $outcome', async ({ exception, outcome }) => {
+])('a write that gets exception $exception is $outcome, and the link stays up', async ({ exception, outcome }) => {
     const { fake, rig } = await start({ 40001: 7 });
     const link = await rig.connectLink({ tags: [modbusTag(40001)] });
 
     fake.faults.exception = exception;
 
     expect(await link.write('40001', 8)).toMatchObject({ outcome });
+    expect(link.status.state).toBe('online');
 });
 
 test('a write that the device accepts with exception 5 is confirmed by reading', async () => {

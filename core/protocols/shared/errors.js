@@ -7,6 +7,7 @@ export const WIRE_ERRORS = {
     timeout: 'The device did not answer in time.',
     badReply: 'The device sent a reply that cannot be read. Check the protocol and the port.',
     writeNotSent: 'The command could not be sent in time, so it was dropped. Nothing was written.',
+    writeUncertain: 'The device reported a fault during the write. It may have been applied, so check the machine.',
     typeMismatch:
         'The device holds {{deviceType}} here, but the tag is {{dataType}}. Correct the type in the designer.',
 };
