@@ -15,9 +15,9 @@ const FAKES = {
 };
 
 /** The station's PLC on one protocol. A value that differs from the one last published was written by a client. */
-async function startPlc(protocol, endpoint) {
+async function startPlc(protocol, options) {
     const startFake = await FAKES[protocol]();
-    const fake = await startFake({}, endpoint);
+    const fake = await startFake({}, options);
     const tags = demoProject(protocol).tags.map((tag) => tagSchema.parse(tag));
     const published = new Map();
     return {
@@ -44,11 +44,15 @@ async function startPlc(protocol, endpoint) {
     };
 }
 
-/** Runs one pump station and serves it on each protocol, so that a command on one shows on all. */
+/**
+ * Runs one pump station and serves it on each protocol, so that a command on one shows on all. `fakeOptions` holds
+ * further options for a protocol's fake, such as the OPC UA server's `identity`.
+ */
 export async function startPlant({
     host = '127.0.0.1',
     ports = DEMO_PORTS,
     protocols = Object.keys(ports),
+    fakeOptions = {},
     clock = systemClock,
 } = {}) {
     const station = new PumpStation();
@@ -69,7 +73,7 @@ export async function startPlant({
 
     try {
         for (const protocol of protocols) {
-            const plc = await startPlc(protocol, { host, port: ports[protocol] });
+            const plc = await startPlc(protocol, { host, port: ports[protocol], ...fakeOptions[protocol] });
             plcs.push(plc);
             plc.publish(station.values);
         }

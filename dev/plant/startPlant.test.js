@@ -1,10 +1,13 @@
 import { createRig } from '@lineside/test/contract/rig.js';
+import { keepIdentityInMemory } from '@lineside/test/fakes/opcuaIdentity.js';
 import { createManualClock } from '@lineside/test/support/manualClock.js';
 import { demoProject } from '../demo/project.js';
 import { SCAN_MS, startPlant } from './startPlant.js';
 
-const ANY_PORTS = { modbus: 0, s7: 0 };
+const ANY_PORTS = { modbus: 0, s7: 0, logix: 0, opcua: 0 };
 const PROTOCOLS = Object.keys(ANY_PORTS);
+
+const loadCredentials = keepIdentityInMemory('Lineside test');
 
 let clock;
 let plant;
@@ -17,7 +20,7 @@ async function startOn(protocols) {
 }
 
 function connectOver(protocol) {
-    const rig = createRig({ protocol, server: plant.fakes[protocol] });
+    const rig = createRig({ protocol, server: plant.fakes[protocol], loadCredentials });
     rigs.push(rig);
     return rig.connectLink({ tags: demoProject(protocol).tags.map(({ deviceId, ...tag }) => tag) });
 }

@@ -137,6 +137,20 @@ export function testLinkContract(subject) {
         expect(link.status).toMatchObject({ state: 'error', error: expect.any(LinesideError) });
     });
 
+    test('a connect that is never answered is given up, and tried again', async () => {
+        const { rig, addTag } = subject;
+        const tag = addTag(111);
+        rig.setReachable(false);
+        const link = await rig.startLink({ tags: [tag] });
+        await rig.hurry(untilStatus(link, isBackingOff));
+        expect(link.status).toMatchObject({ state: 'error', error: { code: 'connectTimeout' } });
+
+        rig.setReachable(true);
+        await rig.pass(retryDelayMs(0));
+
+        await untilShown(link, tag, { value: 111, quality: 'good' });
+    });
+
     test('values return by themselves after the device restarts', async () => {
         const { fake, rig, addTag } = subject;
         const tag = addTag(111);

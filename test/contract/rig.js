@@ -10,6 +10,7 @@ import { createManualClock } from '../support/manualClock.js';
 import { createMemoryStore } from '../support/memoryStore.js';
 
 const STEP_MS = 100;
+const SOCKET_THAT_NEVER_OPENS = { write: () => null, close: () => null, reset: () => null };
 
 /** A manual clock on which what is due at once runs without being asked. */
 function createClock() {
@@ -60,11 +61,15 @@ function watchNetwork(network, sockets) {
 export function createRig({ protocol, server, loadCredentials, platform: platformChanges }) {
     const clock = createClock();
     const sockets = new Set();
+    let isReachable = true;
+    const network = {
+        connect: (...args) => (isReachable ? nodePlatform.network.connect(...args) : SOCKET_THAT_NEVER_OPENS),
+    };
     const platform = {
         ...nodePlatform,
         ...platformChanges,
         clock,
-        network: watchNetwork(nodePlatform.network, sockets),
+        network: watchNetwork(network, sockets),
     };
     const breaks = [];
     const endings = [];
@@ -124,6 +129,11 @@ export function createRig({ protocol, server, loadCredentials, platform: platfor
         hurryUntil,
         ownSockets: () => sockets.size,
         inTime: () => ({ deadline: clock.now() + WRITE_DEADLINE_MS }),
+
+        /** While the server is out of reach, a connect gets no answer at all. */
+        setReachable(isNowReachable) {
+            isReachable = isNowReachable;
+        },
 
         async connectAdapter(options) {
             const adapter = newAdapter(options);

@@ -3,7 +3,10 @@ import { mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { startLogixFake } from '@lineside/test/fakes/logixFake.js';
 import { startModbusFake } from '@lineside/test/fakes/modbusFake.js';
+import { startOpcuaFake } from '@lineside/test/fakes/opcuaFake.js';
+import { startS7Fake } from '@lineside/test/fakes/s7Fake.js';
 import { projectFileText } from '@lineside/test/support/buildProject.js';
 
 const MAIN = fileURLToPath(new URL('./main.js', import.meta.url));
@@ -14,9 +17,10 @@ const TEMPERATURE = { name: 'Temperature', address: '40001', scale: 0.1, unit: '
 let folder;
 let fake;
 
-function run(command, args) {
+function run(command, args, variables) {
+    const env = { ...process.env, ...variables };
     return new Promise((resolve) => {
-        execFile(command, args, { cwd: folder }, (error, stdout, stderr) =>
+        execFile(command, args, { cwd: folder, env }, (error, stdout, stderr) =>
             resolve({ status: error?.code ?? 0, stdout, stderr }),
         );
     });
@@ -24,8 +28,16 @@ function run(command, args) {
 
 const probe = (...args) => run(process.execPath, [MAIN, ...args]);
 
-async function saveProject(tags) {
-    await writeFile(path.join(folder, FILE), await projectFileText({ device: { port: fake.port }, tags }));
+async function saveProject(tags, device) {
+    await writeFile(path.join(folder, FILE), await projectFileText({ device: { port: fake.port, ...device }, tags }));
+}
+
+/** Puts another protocol's fake in place of the Modbus one, with the temperature at this address. */
+async function switchTo(otherFake, { protocol, address, options = otherFake.deviceOptions }) {
+    await fake.stop();
+    fake = otherFake;
+    fake.setRaw({ address, dataType: 'int16' }, 250);
+    await saveProject([{ ...TEMPERATURE, address }], { protocol, options });
 }
 
 beforeEach(async () => {
@@ -122,4 +134,60 @@ test.each([
 ])('$args is refused before any device is asked', async ({ args, cause }) => {
     expect(await probe(...args)).toEqual({ status: 2, stdout: '', stderr: expect.stringContaining(cause) });
     expect(fake.requests).toEqual([]);
+});
+
+test.each([
+    { protocol: 's7', startFake: startS7Fake, address: 'DB1.DBW0' },
+    { protocol: 'logix', startFake: startLogixFake, address: 'Temperature' },
+])('it writes and reads over $protocol', async ({ startFake, ...place }) => {
+    await switchTo(await startFake(), place);
+
+    const { status, stdout } = await probe(FILE, '--write', 'Temperature=30');
+
+    expect(stdout).toMatch(/^Temperature +30 °C +good$/m);
+    expect(status).toBe(0);
+});
+
+describe('over OPC UA', () => {
+    const PLACE = { protocol: 'opcua', address: 'ns=1;s=Temperature' };
+
+    const probeAtHome = (args, variables) =>
+        run(process.execPath, [MAIN, FILE, ...args], { HOME: folder, USERPROFILE: folder, ...variables });
+
+    test('it writes and reads, and leaves no session', async () => {
+        await switchTo(await startOpcuaFake(), PLACE);
+
+        const { stdout } = await probeAtHome(['--write', 'Temperature=30']);
+
+        expect(stdout).toMatch(/^Temperature +30 °C +good$/m);
+        expect(fake.openSessions()).toBe(0);
+    });
+
+    test('the login comes from the environment', async () => {
+        await switchTo(await startOpcuaFake({}, { users: { operator: 'right' } }), PLACE);
+
+        const right = await probeAtHome([], { DEVICE_USER: 'operator', DEVICE_PASSWORD: 'right' });
+        const wrong = await probeAtHome([], { DEVICE_USER: 'operator', DEVICE_PASSWORD: 'wrong' });
+
+        expect([right.status, wrong.status]).toEqual([0, 1]);
+    });
+
+    test('a server that the file does not vouch for has its fingerprint shown', async () => {
+        await switchTo(await startOpcuaFake(), { ...PLACE, options: {} });
+
+        const { status, stdout } = await probeAtHome([]);
+
+        expect(stdout).toContain(`set serverFingerprint to ${fake.deviceOptions.serverFingerprint}`);
+        expect(status).toBe(1);
+    });
+
+    test('a server that does not trust us is shown the same certificate on the next run', async () => {
+        await switchTo(await startOpcuaFake({}, { trustsAnyClient: false }), PLACE);
+
+        const first = await probeAtHome(['--json']);
+        const second = await probeAtHome(['--json']);
+
+        expect(JSON.parse(first.stdout).devices[0].error.message).toMatch(/[0-9A-F]{40}/);
+        expect(second.stdout).toBe(first.stdout);
+    });
 });
