@@ -9,7 +9,6 @@ const KNOB = 48;
 const INSET = 4;
 const FIRES_PAST = 0.75;
 const RETURN_MS = 200;
-const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 /** Fires when the knob is let go past three quarters of its way. A tap does nothing. */
 export default function SlideToConfirm({ label, onConfirm }) {
@@ -40,9 +39,11 @@ export default function SlideToConfirm({ label, onConfirm }) {
             accessible
             role="button"
             aria-label={label}
-            accessibilityActions={SCREEN_READER_ACTIONS}
+            accessibilityActions={[{ name: 'activate', label }]}
             style={styles.track}
+            // A screen reader's double tap arrives as the action on Android, and as the tap on iOS.
             onAccessibilityAction={() => onConfirm()}
+            onAccessibilityTap={() => onConfirm()}
             onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - KNOB - 2 * INSET)}
         >
             <AppText preset="button" color={COLORS.secondary} maxFontSizeMultiplier={1.3} style={styles.label}>

@@ -25,7 +25,7 @@ const THEME = {
     typography: { fontFamily: FONTS.regular, axisLabelSize: LABEL_SIZE },
 };
 
-/** The span has a floor, or rounding noise would fill the chart, and chart-kit would never finish counting its ticks. */
+/** Without a least span, rounding noise would fill the chart, and chart-kit would count its ticks without end. */
 function axisEndsOf(values) {
     if (values.length === 0) {
         return [0, 1];
@@ -72,7 +72,7 @@ export default function TrendChart({
     const ends = axisEndsOf(values);
 
     const hasAxes = width >= AXES_NEED.width && height >= AXES_NEED.height;
-    const formatValue = (value) => (hasAxes ? formatNumber(value, '', locale) : '');
+    const formatValue = (value) => (hasAxes && values.length > 0 ? formatNumber(value, '', locale) : '');
     const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
 
     return (

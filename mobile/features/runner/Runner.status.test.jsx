@@ -71,7 +71,7 @@ test('a slow cycle is explained with the settings that help', async () => {
 
     await tap('Connection status: Online');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/850 ms.*500 ms.*polling interval.*spanGaps/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/850 ms.*500 ms.*polling interval.*Requests at a time/);
 });
 
 test('alarms that cannot be stored show a banner', async () => {

@@ -1,4 +1,3 @@
-import { tap } from '@lineside/test/support/app/gestures.js';
 import { openRunner, spokenValueOf, touch } from '@lineside/test/support/app/openRunner.js';
 import { screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-chart-kit/v2';

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../../constants/colors';
 import { FONTS } from '../../../utils/textPresets';
 import FixedText from './FixedText';
-import StateNote, { noteWidth } from './StateNote';
+import StateNote, { NoteIcon, noteWidth } from './StateNote';
 import { clamp, fitWords, LINE_HEIGHT, MIN_FONT_SIZE } from './textFit';
 
 const ICON_NEEDS_WIDTH = 120;
@@ -15,16 +15,25 @@ export function pillOf({ width, height }) {
     return [styles.pill, { width, height, borderRadius: Math.min(MAX_RADIUS, width / 2, height / 2) }];
 }
 
+/** A note without words, the lock or the shield, takes the place of the button's own icon. */
+function FaceIcon({ icon: Icon, mark, isPending, size, color }) {
+    if (isPending) {
+        return <ActivityIndicator size="small" color={COLORS.accentText} />;
+    }
+    return mark ? <NoteIcon note={mark} size={size} /> : <Icon size={size} color={color} />;
+}
+
 /** A button's name, over its note or else a `caption`. It takes no touches, so that they land on the button itself. */
-export default function ButtonFace({ view, icon: Icon, isIconLast = false, caption, color, iconColor = color }) {
+export default function ButtonFace({ view, icon, isIconLast = false, caption, color, iconColor = color }) {
     const { name, note, isPending, width, height, scale } = view;
     const maxSize = clamp(height * 0.32, MIN_FONT_SIZE, 15 * scale);
     const captionSize = Math.max(MIN_FONT_SIZE, maxSize * 0.74);
     const iconSize = maxSize * 1.25;
     const hasIcon = width >= ICON_NEEDS_WIDTH * scale;
     const isNoteBelow = Boolean(note?.text);
-    const isNoteBeside = note !== null && !isNoteBelow;
-    const innerWidth = width - 2 * clamp(width * 0.08, 3, 18) - (hasIcon ? iconSize + GAP : 0);
+    const mark = isNoteBelow ? null : note;
+    const isNoteBeside = mark !== null && !hasIcon;
+    const innerWidth = width - 2 * Math.min(width * 0.08, 18) - (hasIcon ? iconSize + GAP : 0);
     const fit = fitWords(name, {
         width: innerWidth - (isNoteBeside ? noteWidth('', captionSize) + GAP / 2 : 0),
         height: height - GAP - (isNoteBelow || caption ? captionSize * LINE_HEIGHT : 0),
@@ -32,8 +41,7 @@ export default function ButtonFace({ view, icon: Icon, isIconLast = false, capti
     });
     return (
         <View style={[styles.face, isIconLast && styles.reversed]}>
-            {hasIcon && isPending && <ActivityIndicator size="small" color={COLORS.accentText} />}
-            {hasIcon && !isPending && <Icon size={iconSize} color={iconColor} />}
+            {hasIcon && <FaceIcon icon={icon} mark={mark} isPending={isPending} size={iconSize} color={iconColor} />}
             <View style={[{ maxWidth: innerWidth }, !hasIcon && styles.centred]}>
                 <View style={styles.nameRow}>
                     <FixedText

@@ -1,6 +1,7 @@
 import { ELEMENT_KINDS } from '@lineside/core/project/elementKinds.js';
 import { elementSchema } from '@lineside/core/project/schema.js';
 import { render, screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
 import { createInstance } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS } from '../../../constants/colors';
@@ -53,6 +54,22 @@ test.each(Object.keys(ELEMENT_KINDS))('a %s that is not bound yet shows its labe
     draw({ kind, label: 'New' }, { tag: undefined });
 
     expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test.each(Object.keys(ELEMENT_KINDS))('no part of a %s gets a negative size, however small it is', (kind) => {
+    const side = fc.integer({ min: 1, max: 60 });
+    const property = fc.property(side, side, fc.constantFrom('good', 'stale'), (width, height, quality) => {
+        draw({ kind, label: 'Level' }, { width, height, tagValue: { value: 1, quality, timestamp: 0 } });
+
+        const parts = screen.root.findAll(({ type }) => typeof type === 'string');
+        const sizes = parts
+            .map(({ props }) => ({ ...props, ...StyleSheet.flatten(props.style) }))
+            .flatMap((part) => [part.width, part.height, part.maxWidth, part.fontSize]);
+        screen.unmount();
+        expect(sizes.filter((size) => size < 0)).toEqual([]);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 40 });
 });
 
 test('a label with a tag shows its text', () => {

@@ -8,7 +8,7 @@ import ValueRow from './ValueRow';
 const VALUE_KEEPS = { besideNote: 24, besideLongLabel: 44 };
 
 /** A label above its value. The note stands beside the label, or under the value where it would crowd the label. */
-export default function StackedHead({ view, card, height, value, accessory }) {
+export default function StackedHead({ view, card, height, ...valueProps }) {
     const { name, note } = view;
     const { innerWidth: width, labelSize, labelHeight: lineHeight, noteSize, gap } = card;
     const roomBesideLabel = width - emsOf(name) * labelSize;
@@ -34,8 +34,7 @@ export default function StackedHead({ view, card, height, value, accessory }) {
             <ValueRow
                 view={view}
                 card={card}
-                value={value}
-                accessory={accessory}
+                {...valueProps}
                 width={width}
                 height={height - labelHeight - (isNoteBelow ? lineHeight : 0)}
                 style={styles.spread}
@@ -46,6 +45,6 @@ export default function StackedHead({ view, card, height, value, accessory }) {
 }
 
 const styles = StyleSheet.create({
-    labelRow: { flexDirection: 'row', alignItems: 'center' },
+    labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     spread: { justifyContent: 'space-between' },
 });

@@ -30,12 +30,17 @@ export function wordsOf(note, size, width) {
     return noteWidth(note.text, size) <= width ? note.text : note.brief;
 }
 
-export default function StateNote({ note, size, width }) {
+export function NoteIcon({ note, size }) {
     const { icon: Icon, color } = LOOKS[note.kind];
+    return <Icon size={size} color={color} />;
+}
+
+export default function StateNote({ note, size, width }) {
+    const { color } = LOOKS[note.kind];
     const text = wordsOf(note, size, width);
     return (
         <View style={[styles.note, { gap: size * GAP_EM }]}>
-            <Icon size={size * ICON_EM} color={color} />
+            <NoteIcon note={note} size={size * ICON_EM} />
             {Boolean(text) && (
                 <FixedText size={size} color={color} style={styles.text}>
                     {text}

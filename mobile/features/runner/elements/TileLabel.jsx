@@ -17,5 +17,5 @@ export default function TileLabel({ text, color, width, height, maxSize }) {
 }
 
 const styles = StyleSheet.create({
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });

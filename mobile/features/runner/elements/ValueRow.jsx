@@ -7,12 +7,15 @@ import { clamp, emsOf, fitWords, LINE_HEIGHT, MIN_FONT_SIZE } from './textFit';
 
 const MAX_WORDS_SIZE = 18;
 const MAX_UNIT_SIZE = 18;
+const MIN_ACCESSORY_HEIGHT = 6;
 const MIN_WORDS_WIDTH = 18;
 const COMFORTABLE_NUMBER_SIZE = 14;
 
-/** A value and its accessory. Where both do not fit, a number keeps its place, and a word yields to its toggle or lamp. */
+/** A value and its accessory. Where only one fits, a number stays, and a word yields to its toggle or lamp. */
 export default function ValueRow({ view, card: { numberSize, gap }, value, accessory, width, height, style }) {
-    const accessoryHeight = accessory ? Math.min(accessory.height * view.scale, height, width / accessory.aspect) : 0;
+    const accessoryHeight = accessory
+        ? clamp(Math.min(height, width / accessory.aspect), MIN_ACCESSORY_HEIGHT, accessory.height * view.scale)
+        : 0;
     const room = accessory ? width - accessoryHeight * accessory.aspect - gap : width;
     const isNumber = 'number' in value;
     const bothFit = room >= (isNumber ? emsOf(value.number) * COMFORTABLE_NUMBER_SIZE : MIN_WORDS_WIDTH);

@@ -5,6 +5,9 @@ export const UNIT_GAP_EM = 0.3;
 const UNIT_SHARE = 0.45;
 const DOES_NOT_FIT = '###';
 
+// Android rounds a font size up to whole pixels, which must not push a digit out of its box.
+const PIXEL_ROUNDING = 0.75;
+
 // Widths in Sora SemiBold, rounded up, in ems. Digits are tabular, so a number's width is known before it is drawn.
 const GLYPH_WIDTHS = [
     [/[\d−]/, 0.68],
@@ -57,7 +60,7 @@ export function fitNumber(text, unit, { width, maxSize, maxUnitSize }) {
     const unitEms = unit ? emsOf(unit) + UNIT_GAP_EM : 0;
     const evenSize = Math.min(maxSize, width / (numberEms + UNIT_SHARE * unitEms));
     const unitSize = clamp(evenSize * UNIT_SHARE, MIN_FONT_SIZE, maxUnitSize);
-    const sizeIn = (room) => Math.min(Math.max(maxSize, MIN_FONT_SIZE), room / numberEms);
+    const sizeIn = (room) => Math.min(Math.max(maxSize, MIN_FONT_SIZE), Math.floor(room / numberEms - PIXEL_ROUNDING));
     const choices = [
         { text, size: sizeIn(width - unitSize * unitEms), unit, unitSize },
         { text, size: sizeIn(width), unit: '', unitSize },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { emsOf, fitNumber, fitWords, MIN_FONT_SIZE } from './textFit';
 
 const fitIn = (width, text = '-1284.7') => fitNumber(text, 'm³/h', { width, maxSize: 52, maxUnitSize: 18 });

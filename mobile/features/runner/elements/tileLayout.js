@@ -1,6 +1,7 @@
 import { clamp, LINE_HEIGHT, MIN_FONT_SIZE } from './textFit';
 
 const BORDER = 1;
+const MIN_INNER_SIZE = 10;
 const MIN_VALUE_HEIGHT = 16;
 const LONG_AND_LOW = { aspect: 5.6, maxLines: 4.2 };
 
@@ -14,8 +15,8 @@ export function cardOf({ width, height, scale }) {
     const labelSize = clamp(Math.min(height * 0.22, width * 0.115), MIN_FONT_SIZE, 13 * scale);
     return {
         frame: { width, height, paddingVertical, paddingHorizontal, borderRadius: Math.min(18, width / 4, height / 4) },
-        innerWidth: Math.max(1, width - 2 * (paddingHorizontal + BORDER)),
-        innerHeight: Math.max(1, height - 2 * (paddingVertical + BORDER)),
+        innerWidth: Math.max(MIN_INNER_SIZE, width - 2 * (paddingHorizontal + BORDER)),
+        innerHeight: Math.max(MIN_INNER_SIZE, height - 2 * (paddingVertical + BORDER)),
         labelSize,
         labelHeight: Math.ceil(labelSize * LINE_HEIGHT),
         numberSize: clamp(width * NUMBER_SIZE_PER_WIDTH, 16, 52 * scale),

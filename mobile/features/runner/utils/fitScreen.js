@@ -13,7 +13,7 @@ function isTooSmall({ kind, tagId }, { width, height }) {
     return isControl ? size < MIN_CONTROL_SIZE : tagId !== undefined && size < MIN_READING_SIZE;
 }
 
-/** Scales a designed screen to a space, both in `{ width, height }`. `boxOf(element)` is an element's place in points. */
+/** Scales a screen to a space, both `{ width, height }`. `boxOf(element)` is an element's place in points. */
 export function fitScreen(screen, space) {
     // An element may reach past its screen's edge, and a number must not be cut off there.
     const width = Math.max(screen.width, ...screen.elements.map(({ x, w }) => x + w));

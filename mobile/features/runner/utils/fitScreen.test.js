@@ -1,3 +1,4 @@
+import { SCREENS } from '@lineside/dev/demo/screens.js';
 import { fitScreen, needsList } from './fitScreen';
 
 const HALF = { width: 500, height: 300 };
@@ -32,4 +33,8 @@ test.each(['switch', 'pushButton', 'numericInput', 'navigationButton'])('a %s ne
 
 test('a value needs only room to be read', () => {
     expect([40, 38].map((h) => needsList(screenOf(element('numericDisplay', { h })), HALF))).toEqual([false, true]);
+});
+
+test('every demo screen opens fitted on a small phone', () => {
+    expect(SCREENS.filter((screen) => needsList(screen, { width: 375, height: 535 }))).toEqual([]);
 });
