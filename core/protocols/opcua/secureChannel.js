@@ -6,7 +6,7 @@ import { CHUNK_OVERHEAD_BYTES, decodeChunk, encodeChunk, MessageAssembler, nextS
 import { decodeResponse, encodeRequestHeader, NO_SESSION } from './codec.js';
 import { bodyReader, decodeAcknowledge, encodeHello, frameLength, frameType } from './framing.js';
 import { closeSecureChannel, openSecureChannel } from './handshakeCodec.js';
-import { requestError, statusName } from './statusCodes.js';
+import { requestError } from './statusCodes.js';
 
 /** A small PLC takes seconds over each step that uses its RSA key. */
 export const HANDSHAKE_TIMEOUT_MS = 15000;
@@ -17,6 +17,18 @@ const SHORTEST_TOKEN_LIFETIME_MS = 200;
 const RENEW_AFTER = 0.75;
 const MAX_IN_FLIGHT = 12;
 const HELLO_ID = 'hello';
+
+function bodyOf({ body, isAborted }) {
+    if (isAborted) {
+        throw requestError(new UaReader(body).uint32());
+    }
+    return body;
+}
+
+/** Whatever reason a server gives for hanging up, or for giving up its response, it may have applied the write. */
+function failUnansweredWrite(error) {
+    throw error.details?.status ? wireError('connectionLost', error.details) : error;
+}
 
 /** One socket with its secure channel, used once. `onBroken(error)` reports that it ended by itself. */
 export class SecureChannel {
@@ -50,7 +62,9 @@ export class SecureChannel {
     }
 
     get maxRequestBytes() {
-        return Math.min(this.#limits.messageBytes, this.#limits.chunks * this.#chunkBodyBytes);
+        const { messageBytes, frameBytes, chunks } = this.#limits;
+        // The standard counts only the bodies of a message's chunks, but some servers count them whole.
+        return Math.min(messageBytes / frameBytes, chunks) * this.#chunkBodyBytes - CHUNK_OVERHEAD_BYTES;
     }
 
     get #chunkBodyBytes() {
@@ -92,12 +106,8 @@ export class SecureChannel {
             const remainingMs = deadline === null ? waitMs : deadline - this.#clock.now();
             return this.#send('MSG', this.#token, call, { sessionToken, timeoutMs: remainingMs });
         };
-        const { body, isAborted } = await this.#wire.requests.request(send, { urgent, deadline, timeoutMs: waitMs });
-        if (!isAborted) {
-            return decodeResponse(call, body);
-        }
-        // The server gave up its response, not the work, so a write may have been applied.
-        throw deadline === null ? requestError(new UaReader(body).uint32()) : badReply('the response was aborted');
+        const response = this.#wire.requests.request(send, { urgent, deadline, timeoutMs: waitMs }).then(bodyOf);
+        return decodeResponse(call, await (deadline === null ? response : response.catch(failUnansweredWrite)));
     }
 
     /** Ends politely: what was sent is still delivered. */
@@ -138,9 +148,7 @@ export class SecureChannel {
     #receive(frame) {
         const type = frameType(frame);
         if (type === 'ERRF') {
-            const status = bodyReader(frame).uint32();
-            // Once requests flow, nothing says whether the server applied one before it hung up.
-            throw this.#token ? wireError('connectionLost', { status: statusName(status) }) : requestError(status);
+            throw requestError(bodyReader(frame).uint32());
         }
         if (type === 'ACKF') {
             this.#wire.requests.answer(HELLO_ID, decodeAcknowledge(frame));
