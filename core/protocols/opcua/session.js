@@ -15,6 +15,9 @@ const SHORTEST_SESSION_TIMEOUT_MS = 1000;
 const KEEP_ALIVES_PER_TIMEOUT = 3;
 // All of a request's header but the session's token.
 const REQUEST_HEADER_BYTES = 32;
+// A takeover that got no answer is tried again, but not for ever: a server may hang up on every one.
+const TAKEOVER_TRIES = 2;
+const UNANSWERED = ['timeout', 'connectionLost', 'badReply'];
 const HANDSHAKE = { timeoutMs: HANDSHAKE_TIMEOUT_MS };
 
 /** One session on one channel, used once. `onBroken(error)` reports that it ended by itself after it opened. */
@@ -95,9 +98,8 @@ export class Session {
         const isHalfMade = this.#state === 'opening' && this.#grant !== null;
         this.#end();
         if (isHalfMade) {
-            // No other channel can take it over, and no write has left yet, so its close may still be delivered.
+            // Another channel may be unable to take it over. No write has left yet, so its close can be let through.
             this.#closeAtServer();
-            this.#grant = null;
             this.#channel.close();
         } else {
             this.#channel?.reset();
@@ -165,16 +167,20 @@ export class Session {
 
     /** Whether the session that a lost socket left at the server is now on this channel. */
     async #takeOver(terms) {
-        if (!this.#earlierGrant) {
+        const grant = this.#earlierGrant;
+        if (grant?.provenPolicy !== terms.endpoint.policy || grant.takeoversLeft === 0) {
             return false;
         }
         this.#checkStillOpening();
-        this.#grant = this.#earlierGrant;
+        this.#grant = { ...grant, takeoversLeft: grant.takeoversLeft - 1 };
         this.#earlierGrant = null;
         try {
             await this.#activate(terms);
             return true;
         } catch (error) {
+            if (UNANSWERED.includes(error.code)) {
+                throw error;
+            }
             if (error.code !== 'opcuaSessionEnded') {
                 await this.#closeAtServer();
             }
@@ -196,18 +202,18 @@ export class Session {
         try {
             this.#grant = await this.#channel.request(call, HANDSHAKE);
         } catch (error) {
-            throw error.details?.status ? asTrustError(error, client) : error;
+            throw mode !== 'none' && error.details?.status ? asTrustError(error, client) : error;
         }
         if (mode !== 'none') {
             checkServerProof(terms, clientNonce, this.#grant);
         }
+        this.#grant = { ...this.#grant, provenPolicy: endpoint.policy, takeoversLeft: TAKEOVER_TRIES };
     }
 
     async #activate(terms) {
-        const grant = this.#grant;
         try {
-            const { serverNonce } = await this.#send(activationCall(terms, grant.serverNonce), HANDSHAKE);
-            grant.serverNonce = serverNonce;
+            const { serverNonce } = await this.#send(activationCall(terms, this.#grant.serverNonce), HANDSHAKE);
+            this.#grant = { ...this.#grant, serverNonce, takeoversLeft: TAKEOVER_TRIES };
         } catch (error) {
             throw asLoginError(error, terms);
         }

@@ -1,8 +1,19 @@
 import { once } from 'node:events';
+import { opcua } from '@lineside/test/fakes/opcuaLibrary.js';
 import { useOpcuaRig } from '@lineside/test/fakes/opcuaRig.js';
 import { eventually } from '@lineside/test/support/eventually.js';
 
 const start = useOpcuaRig();
+
+function spoilActivations(fake, times) {
+    let left = times;
+    fake.server().on('request', ({ schema }) => {
+        if (schema.name === 'ActivateSessionRequest' && left > 0) {
+            left -= 1;
+            fake.alterNextReply((reply) => reply.fill(0));
+        }
+    });
+}
 
 describe('finding the endpoint', () => {
     test('the typed host and port are kept when the endpoints name a host that cannot be resolved', async () => {
@@ -81,6 +92,15 @@ describe('staying connected', () => {
         await expect(rig.hurry(connecting)).rejects.toMatchObject({ code: 'timeout' });
     });
 
+    test('a server that answers but is not running fails the check', async () => {
+        const { fake, rig } = await start();
+        const adapter = await rig.connectAdapter();
+
+        fake.server().engine.setServerState(opcua.ServerState.Suspended);
+
+        await expect(adapter.check()).rejects.toMatchObject({ code: 'opcuaServerNotRunning' });
+    });
+
     test('a session that the server ended fails the next read', async () => {
         const { fake, rig, addTag, requests } = await start();
         const adapter = await rig.connectAdapter();
@@ -106,6 +126,29 @@ describe('one session at the device', () => {
             expect(requests('CreateSession')).toHaveLength(1);
         },
     );
+
+    test('a takeover whose answer was lost is tried again', async () => {
+        const { fake, rig, requests } = await start();
+        const adapter = await rig.connectAdapter({ securityMode: 'none' });
+        spoilActivations(fake, 1);
+        await expect(adapter.connect()).rejects.toMatchObject({ code: 'badReply' });
+
+        await adapter.connect();
+
+        expect(requests('CreateSession')).toHaveLength(1);
+    });
+
+    test('a takeover that keeps failing gives way to a new session', async () => {
+        const { fake, rig, requests } = await start();
+        const adapter = await rig.connectAdapter({ securityMode: 'none' });
+        spoilActivations(fake, 2);
+        await expect(adapter.connect()).rejects.toMatchObject({ code: 'badReply' });
+        await expect(adapter.connect()).rejects.toMatchObject({ code: 'badReply' });
+
+        await adapter.connect();
+
+        expect(requests('CreateSession')).toHaveLength(2);
+    });
 
     test('one that was being activated at a reset is closed', async () => {
         const { fake, rig } = await start();

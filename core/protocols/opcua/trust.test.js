@@ -105,6 +105,19 @@ describe('our certificate', () => {
         });
     });
 
+    test('is named too when the server hangs up on it without a reason', async () => {
+        const { fake, rig } = await start();
+        const { thumbprint } = await loadPanelIdentity();
+        fake.server().once('request', () => {
+            fake.server().once('newChannel', (channel) => channel.abruptlyInterrupt());
+        });
+
+        await expect(rig.connectAdapter()).rejects.toMatchObject({
+            code: 'opcuaClientDropped',
+            details: { thumbprint },
+        });
+    });
+
     test('is the same at the next try, so the link comes up by itself once the server trusts it', async () => {
         const { fake, rig, addTag } = await start({ trustsAnyClient: false });
         const link = await rig.startLink({ tags: [addTag(111)] });
