@@ -39,7 +39,8 @@ module.exports = {
         ],
     },
     plugins: [
-        'expo-router',
+        // The sitemap is a developer's page that any link could open, outside the app's own layout and its guards.
+        ['expo-router', { sitemap: false }],
         'expo-sqlite',
         'expo-web-browser',
         'react-native-quick-crypto',
