@@ -15,6 +15,8 @@ export default {
     preset: 'jest-expo',
     roots: ['mobile', 'designer', 'test'],
     testMatch: ['<rootDir>/(mobile|designer)/**/*.test.js', '**/*.test.jsx'],
+    // The tag readers also run on plain Node, and are tested there.
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/designer/features/tag-import/'],
     modulePathIgnorePatterns: ['<rootDir>/(mobile|designer)/dist/'],
     transform: {
         '\\.[jt]sx?$': [

@@ -20,7 +20,9 @@ export default function EncodingField({ tagList: { file, list, chooseEncoding } 
                 value={file.encoding}
                 onChange={chooseEncoding}
             />
-            {list.textToCheck && <Banner message={`If “${list.textToCheck}” is misspelt, choose another encoding.`} />}
+            {list.textToCheck && (
+                <Banner tone="warning" message={`If “${list.textToCheck}” is misspelt, choose another encoding.`} />
+            )}
         </>
     );
 }

@@ -67,10 +67,10 @@ export default function PreviewTable({ plan }) {
         { title: tickAll, width: '36px' },
         { title: 'Line', width: '62px' },
         { title: 'Result', width: '108px' },
-        { title: 'Name', width: 'minmax(120px, 5fr)' },
-        { title: 'Address', width: 'minmax(100px, 4fr)' },
+        { title: 'Name', width: 'minmax(120px, 1fr)' },
+        { title: 'Address', width: 'minmax(100px, 186px)' },
         { title: 'Type', width: '116px' },
-        { title: 'Scale and unit', width: '130px' },
+        { title: 'Scale and unit', width: '124px' },
         { title: allWritable, width: '96px' },
     ];
 

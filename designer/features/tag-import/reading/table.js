@@ -1,5 +1,9 @@
-/** How far down a header is looked for, past titles and remarks. */
-export const HEADER_SEARCH_ROWS = 50;
+const HEADER_SEARCH_ROWS = 50;
+
+/** The rows that could be a header, below titles and remarks. The last row heads nothing. */
+export function topRows({ rows }) {
+    return rows.slice(0, Math.min(HEADER_SEARCH_ROWS, rows.length - 1));
+}
 
 /** "Data Type", "DataType" and "data_type" are all `datatype`. */
 export function keyOf(text) {
@@ -16,13 +20,13 @@ export function isMost(items, test) {
  * The rows below `header` as records: `{ line, isOverlong, numeric }` and the text of each field in `columns`, which
  * maps a field to its column's index. `numeric` lists the fields that a workbook holds as numbers.
  */
-export function recordsOf(sheet, header, columns) {
+export function recordsOf(sheet, header, columns, clean = (text) => text) {
     const fields = Object.entries(columns);
     const width = sheet.separator && header ? header.cells.length : Infinity;
     return sheet.rows.slice(sheet.rows.indexOf(header) + 1).map(({ line, cells }) => {
         const record = { line, isOverlong: cells.slice(width).some((cell) => cell !== ''), numeric: [] };
         for (const [field, index] of fields) {
-            record[field] = String(cells[index] ?? '');
+            record[field] = clean(String(cells[index] ?? ''));
             if (typeof cells[index] === 'number') {
                 record.numeric.push(field);
             }
@@ -36,7 +40,7 @@ export function recordsOf(sheet, header, columns) {
  * put to `keyOf` a cell. Returns `{ header, columns }` or null. A field with no column has the index -1.
  */
 export function findHeader(sheet, titles, needed) {
-    for (const header of sheet.rows.slice(0, HEADER_SEARCH_ROWS)) {
+    for (const header of topRows(sheet)) {
         const keys = header.cells.map(keyOf);
         const indexOf = (field) => keys.findIndex((key) => titles[field].test(key));
         if (needed.every((field) => indexOf(field) !== -1)) {
@@ -47,20 +51,7 @@ export function findHeader(sheet, titles, needed) {
 }
 
 /** The records below the header that `findHeader` finds, or null. */
-export function findRecords(sheet, titles, needed) {
+export function findRecords(sheet, titles, needed, clean) {
     const found = findHeader(sheet, titles, needed);
-    return found && recordsOf(sheet, found.header, found.columns);
-}
-
-/** The records, with `change` applied to the text of each field. */
-export function mapFields(records, change) {
-    return records.map((record) => {
-        const changed = { ...record };
-        for (const field of Object.keys(record)) {
-            if (typeof record[field] === 'string') {
-                changed[field] = change(record[field]);
-            }
-        }
-        return changed;
-    });
+    return found && recordsOf(sheet, found.header, found.columns, clean);
 }

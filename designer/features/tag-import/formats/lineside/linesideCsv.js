@@ -7,7 +7,7 @@ import { askProtocol } from '../../reading/askProtocol.js';
 import { RowRefusal } from '../../reading/errors.js';
 import { readFlag } from '../../reading/flags.js';
 import { numberReader } from '../../reading/numbers.js';
-import { findHeader, isMost, keyOf, mapFields, recordsOf } from '../../reading/table.js';
+import { findHeader, isMost, keyOf, recordsOf } from '../../reading/table.js';
 import { BUILT_IN_TYPES } from '../logix/logixTypes.js';
 import { s7Fields } from '../siemens/s7Fields.js';
 import { withoutApostrophe } from './spreadsheetText.js';
@@ -37,7 +37,7 @@ function spelt(text, choices) {
     return choices.find((choice) => choice.toLowerCase() === key) ?? text;
 }
 
-/** A vendor's map can have our titles, but mean other things by them. Ours names a protocol or an area in our words. */
+/** A vendor's map can have our titles, but mean other things by them. Ours names its protocol, or each reference's area. */
 function couldBeVendorMap(records) {
     const addressed = records.filter(({ address }) => address !== '');
     return isMost(
@@ -45,7 +45,7 @@ function couldBeVendorMap(records) {
         ({ address, area, protocol }) =>
             REGISTER_NUMBER.test(address) &&
             !PROTOCOL_IDS.includes(protocol.toLowerCase()) &&
-            !AREAS.some((ours) => ours.toLowerCase() === area.toLowerCase()),
+            areaOfReference(address)?.toLowerCase() !== area.toLowerCase(),
     );
 }
 
@@ -86,7 +86,7 @@ export const linesideCsv = {
         if (!found) {
             return null;
         }
-        const records = mapFields(recordsOf(sheet, found.header, found.columns), withoutApostrophe);
+        const records = recordsOf(sheet, found.header, found.columns, withoutApostrophe);
         return couldBeVendorMap(records) ? null : { records, columns: found.columns };
     },
     read({ records, columns }, reading, { separator }) {

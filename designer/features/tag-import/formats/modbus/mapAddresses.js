@@ -32,7 +32,11 @@ function numberOf(digits, isHexColumn) {
     return Number.parseInt(digits, isHex ? 16 : 10);
 }
 
-function bitOf(record, writtenBit) {
+function bitOf(record, writtenBit, dataType) {
+    // Some tools write every whole number as 100.0.
+    if (writtenBit === '0' && dataType !== 'bool') {
+        return undefined;
+    }
     if (writtenBit === '1' && record.numeric.includes('address')) {
         throw new RowRefusal(
             `The workbook holds ${record.address} as a number, so this is bit 1 or bit 10. Enter it as text.`,
@@ -62,7 +66,7 @@ export function placeOfRow(record, { area, dataType }, { addresses, digits }) {
     if (last && dataType !== 'string' && numberOf(last, isHexColumn) !== number + registers - 1) {
         throw new RowRefusal(`${record.address} is not the size of one ${dataType}. Give each value a row of its own.`);
     }
-    const bit = bitOf(record, writtenBit);
+    const bit = bitOf(record, writtenBit, dataType);
     const ending = bit === undefined ? '' : `.${bit}`;
 
     if (addresses === 'references') {

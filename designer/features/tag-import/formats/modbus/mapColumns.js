@@ -1,10 +1,10 @@
-import { HEADER_SEARCH_ROWS, isMost, keyOf } from '../../reading/table.js';
+import { isMost, keyOf, topRows } from '../../reading/table.js';
 import { looksLikeAddress } from './mapAddresses.js';
 import { areaNamed, isFunctionTitle } from './mapAreas.js';
 import { typeNamed } from './mapTypes.js';
 
 const NONE = { value: 'none', label: 'None' };
-const SAMPLE_ROWS = 200;
+const SAMPLES_OF_A_COLUMN = 200;
 const MAX_COLUMNS = 200;
 
 const NAME = /name|bezeichnung|designation/;
@@ -18,7 +18,7 @@ const UNIT_ID = /^(unit|slave|server|station)(id|addr|address)$|^slave$/;
 const titled = (pattern) => (column) => pattern.test(column.key);
 const holding = (test) => (column) => isMost(column.samples, test);
 
-function holdsAddresses(column) {
+function isAddressColumn(column) {
     const isOther = [SIZE, TYPE, UNIT_ID, /^bit/].some((pattern) => pattern.test(column.key));
     return titled(ADDRESS)(column) && !isOther && holding(looksLikeAddress)(column);
 }
@@ -43,7 +43,7 @@ const FIELDS = {
             titled(DESCRIPTION),
         ],
     },
-    address: { label: 'Address', isNeeded: true, signs: [holdsAddresses] },
+    address: { label: 'Address', isNeeded: true, signs: [isAddressColumn] },
     type: {
         label: 'Type',
         signs: [
@@ -80,31 +80,58 @@ function letterOf(index) {
     return index < 26 ? letter : letterOf(Math.floor(index / 26) - 1) + letter;
 }
 
-function countOfTitles({ cells }) {
-    const titles = cells
-        .map(keyOf)
-        .filter((key) => [ADDRESS, NAME, DESCRIPTION, TYPE].some((title) => title.test(key)));
-    const couldBeHeader = titles.some((key) => ADDRESS.test(key)) && !cells.map(String).some(looksLikeAddress);
-    return couldBeHeader ? titles.length : 0;
+function holdsAddress({ cells }) {
+    return cells.some((cell) => looksLikeAddress(String(cell)));
 }
 
-/** The row with the most titles that we know, since a note above it may have some of their words too. */
+function countOfTitles(row) {
+    if (holdsAddress(row)) {
+        return 0;
+    }
+    const titles = row.cells
+        .map(keyOf)
+        .filter((key) => [ADDRESS, NAME, DESCRIPTION, TYPE].some((title) => title.test(key)));
+    return titles.some((key) => ADDRESS.test(key)) ? titles.length : 0;
+}
+
+/** Of the rows above the first register, the one with the most titles, since a note may have some of their words. */
 export function findMapHeader(sheet) {
-    const counts = sheet.rows.slice(0, HEADER_SEARCH_ROWS).map(countOfTitles);
-    const most = Math.max(...counts);
-    return most > 1 ? sheet.rows[counts.indexOf(most)] : undefined;
+    let header;
+    for (const row of topRows(sheet)) {
+        if (header && holdsAddress(row)) {
+            break;
+        }
+        if (countOfTitles(row) > (header ? countOfTitles(header) : 1)) {
+            header = row;
+        }
+    }
+    return header;
+}
+
+/** Whether a row further down is the header of a table whose columns differ from the matched ones. */
+export function headsOtherColumns(row, columns) {
+    return Object.values(columns).some(({ index, key }) => index !== -1 && keyOf(row.cells[index] ?? '') !== key);
+}
+
+export function isHeader(row) {
+    return countOfTitles(row) > 1;
 }
 
 function columnsOf(sheet, header) {
-    const start = sheet.rows.indexOf(header) + 1;
-    const rows = sheet.rows.slice(start, start + SAMPLE_ROWS);
-    const width = Math.max(header?.cells.length ?? 0, ...rows.map(({ cells }) => cells.length));
-    const columns = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, index) => {
+    const samples = header?.cells.slice(0, MAX_COLUMNS).map(() => []) ?? [];
+    for (const { cells } of sheet.rows.slice(sheet.rows.indexOf(header) + 1)) {
+        cells.slice(0, MAX_COLUMNS).forEach((cell, index) => {
+            samples[index] ??= [];
+            if (cell !== '' && samples[index].length < SAMPLES_OF_A_COLUMN) {
+                samples[index].push(String(cell));
+            }
+        });
+    }
+    const columns = samples.map((texts, index) => {
         const title = String(header?.cells[index] ?? '');
-        const samples = rows.map(({ cells }) => String(cells[index] ?? '')).filter(Boolean);
-        return { index, letter: letterOf(index), title, key: keyOf(title), samples };
+        return { index, letter: letterOf(index), title, key: keyOf(title), samples: texts };
     });
-    return columns.filter(({ title, samples }) => title !== '' || samples.length > 0);
+    return columns.filter((column) => column.title !== '' || column.samples.length > 0);
 }
 
 function evidentLetter({ signs, isNeeded, isDoubtful, takesFirst }, columns) {

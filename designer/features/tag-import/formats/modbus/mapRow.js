@@ -13,6 +13,7 @@ import { sizeCastsDoubt, typeNamed, wordOrderNamed } from './mapTypes.js';
 
 const RESERVED = /^(reserved?|reserviert|notused|unused|spare)\d*$/;
 const WRITABLE = /^(rw|wr|w|wo|write|writeonly|read(and)?write|lesenschreiben)$/;
+const WRITABLE_TITLE = /^((is)?write?able|write|writeaccess|(be)?schreibbar)$/;
 const READ_ONLY = /^(r|ro|read|readonly|lesen|nurlesen)$/;
 
 const SCALE_OF_FACTOR = {
@@ -91,12 +92,21 @@ function wordOrderOf(record, type) {
     return wordOrder;
 }
 
-function writableOf({ access }, area) {
+function writableOf({ access }, area, { accessTitle }) {
     const key = keyOf(access);
     if (isReadOnlyArea(area) || READ_ONLY.test(key)) {
         return false;
     }
-    return WRITABLE.test(key) || readFlag(access, 'Writable');
+    if (WRITABLE.test(key)) {
+        return true;
+    }
+    // Under "Write protected" or "Access level", a yes or a 1 means something else.
+    if (access !== '' && !WRITABLE_TITLE.test(keyOf(accessTitle))) {
+        throw new RowRefusal(
+            `“${access}” under “${accessTitle}” does not say whether to write. Write R or R/W, or match no such column.`,
+        );
+    }
+    return readFlag(access, accessTitle);
 }
 
 function scalingOf(record, { numberIn, factor = 'multiplies' }) {
@@ -123,7 +133,7 @@ export function statedOfRow(record, map, reading) {
         ...place,
         ...(isNumeric(dataType) && scalingOf(record, map)),
         dataType,
-        writable: writableOf(record, place.area),
+        writable: writableOf(record, place.area, map),
         unit: unitOf(record),
         length: dataType === 'string' ? lengthOf(record, type, map) : undefined,
         wordOrder: spansRegisters(dataType) ? wordOrderOf(record, type) : undefined,

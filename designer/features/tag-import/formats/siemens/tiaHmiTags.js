@@ -2,7 +2,7 @@ import { RowRefusal } from '../../reading/errors.js';
 import { readFlag } from '../../reading/flags.js';
 import { linearScaling, SCALING_FIELDS } from '../../reading/linearScaling.js';
 import { numberReader } from '../../reading/numbers.js';
-import { findRecords, mapFields } from '../../reading/table.js';
+import { findRecords } from '../../reading/table.js';
 import { s7Fields } from './s7Fields.js';
 
 const TITLES = {
@@ -43,9 +43,9 @@ function statedOf(record, numberIn) {
 
 export const tiaHmiTags = {
     title: 'TIA Portal HMI tags',
-    find: (sheet) => findRecords(sheet, TITLES, ['name', 'connection', 'dataType', 'address']),
-    read(found, reading, { separator }) {
-        const records = mapFields(found, (text) => (NO_VALUE.test(text) ? '' : text));
+    find: (sheet) =>
+        findRecords(sheet, TITLES, ['name', 'connection', 'dataType', 'address'], (text) => text.replace(NO_VALUE, '')),
+    read(records, reading, { separator }) {
         const numberIn = numberReader({ records, fields: SCALING_FIELDS, separator }, reading);
         reading.eachRow(records, (record) => {
             // A panel may talk to several PLCs, which share addresses.

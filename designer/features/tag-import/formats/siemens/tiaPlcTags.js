@@ -1,5 +1,5 @@
 import { readFlag } from '../../reading/flags.js';
-import { findRecords, HEADER_SEARCH_ROWS, recordsOf } from '../../reading/table.js';
+import { findRecords, recordsOf } from '../../reading/table.js';
 import { s7Fields, s7Writable } from './s7Fields.js';
 
 const TITLES = {
@@ -36,7 +36,7 @@ export const tiaSdf = {
     title: 'TIA Portal PLC tags (SDF)',
     allowsWritesByDefault: true,
     find(sheet) {
-        const isSdf = sheet.rows.slice(0, HEADER_SEARCH_ROWS).some(({ cells }) => /^%[a-z]+\d/i.test(cells[1]));
+        const isSdf = sheet.rows.some(({ cells }) => /^%[a-z]+\d/i.test(cells[1]));
         return isSdf ? recordsOf(sheet, null, SDF_COLUMNS) : null;
     },
     read,
