@@ -69,9 +69,9 @@ export class Tunnel extends EventEmitter {
         this.isClosed = true;
         this.#refusalCode = refusalCode;
         this.#clock.clearTimeout(this.#deadline);
+        this.emit('close');
         this.#phoneEnd?.destroy();
         this.#gatewayEnd?.destroy();
-        this.emit('close');
     }
 
     #adopt(end) {
