@@ -142,5 +142,7 @@ test('the owner of the server gets no ticket for a plant of which they are no me
     const admin = await world.owner.addMember(plant, 'admin');
     await admin.removeMember(plant, world.owner);
 
-    await expect((await world.owner.signInPhone()).ticket(gateway.fingerprint)).rejects.toThrow('notAMember');
+    await expect((await world.owner.signInPhone()).ticket(gateway.fingerprint)).rejects.toMatchObject({
+        code: 'notAMember',
+    });
 });

@@ -94,7 +94,7 @@ test('a gateway that is offline is named as the cause', async () => {
     const { gateway, phone } = await world.openProPlant();
     await gateway.disconnect();
 
-    await expect(phone.relay(gateway.relayId)).rejects.toThrow('relayGatewayOffline');
+    await expect(phone.relay(gateway.relayId)).rejects.toMatchObject({ code: 'relayGatewayOffline' });
 });
 
 test('a gateway that does not dial within five seconds counts as offline', async () => {

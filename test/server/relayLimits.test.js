@@ -25,7 +25,7 @@ describe('with five tunnels allowed for each person', () => {
         const { gateway, phone } = await world.openProPlant();
         const open = async () => enter(await phone.relay(gateway.relayId));
         const [first] = await Promise.all([1, 2, 3, 4, 5].map(open));
-        await expect(open()).rejects.toThrow('relayLimitReached');
+        await expect(open()).rejects.toMatchObject({ code: 'relayLimitReached' });
 
         first.socket.destroy();
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+import { serverError } from '@lineside/core/remote/server/errors.js';
 
 /** As much of `fetch` as the tests use, since jest-expo replaces the real one. It follows no redirect. */
 export async function httpFetch(url, { method = 'GET', headers = {}, body, signal } = {}) {
@@ -27,10 +28,10 @@ export async function callApi(url, { method, token, body }) {
     return { status: response.status, body: text ? JSON.parse(text) : null };
 }
 
-/** The body of a call that has to succeed. */
+/** The body of a call that has to succeed. A refusal is thrown as the app would throw it. */
 export function bodyOf({ status, body }) {
     if (status >= 300) {
-        throw new Error(`The server answered ${status}: ${body?.error.code}`);
+        throw serverError(body.error.code);
     }
     return body;
 }
