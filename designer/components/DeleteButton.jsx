@@ -6,7 +6,7 @@ import Dialog from './Dialog';
 import IconButton from './IconButton';
 import PlaceList from './PlaceList';
 
-const USUAL_CONSEQUENCE = 'It is used in these places, which will be listed as problems until you mend them.';
+const USUAL_CONSEQUENCE = 'Still in use in these places, which will be listed as problems until you mend them.';
 
 /** Deletes at once, unless `findUses(project)` gives places: then it shows them, and asks. */
 export default function DeleteButton({

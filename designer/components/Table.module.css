@@ -19,7 +19,6 @@
     display: grid;
     grid-template-columns: var(--columns);
     align-items: center;
-    column-gap: 2px;
     padding: 4px 8px;
     border-bottom: 1px solid var(--border);
 }

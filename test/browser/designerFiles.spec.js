@@ -4,7 +4,7 @@ import { button, chooseFile, download, field, openPage, openProject, tagRow } fr
 import { test } from './support/designerTest.js';
 
 async function expectKept(designer) {
-    await expect(designer.getByText('Kept in this browser')).toBeVisible();
+    await expect(designer.getByText('Kept in this browser')).toHaveAttribute('aria-busy', 'false');
 }
 
 test('problems stand before saving, and each leads to its field', async ({ designer }) => {

@@ -34,7 +34,7 @@ export default function ProblemsDialog({ onClose }) {
             {hasProblems ? (
                 <>
                     <p className="secondary">
-                        The app installs a project only when it has none. Choose one to go to it.
+                        The project cannot be installed until these are mended. Choose one to go there.
                     </p>
                     <PlaceList label="Problems" places={problems} onLeave={onClose} />
                 </>

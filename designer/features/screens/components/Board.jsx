@@ -1,14 +1,12 @@
 import { DndContext } from '@dnd-kit/core';
 import { clsx } from 'clsx';
-import { useMemo } from 'react';
 import useDragSensors from '../../../hooks/useDragSensors';
 import useView from '../../../hooks/useView';
 import { byId } from '../../../utils/lists';
 import useBoardDrag from '../hooks/useBoardDrag';
 import { styleOf } from '../utils/geometry';
-import { layoutHint } from '../utils/layoutHint';
 import styles from './Board.module.css';
-import BoardElement from './BoardElement';
+import BoardElements from './BoardElements';
 import BoardMarks from './BoardMarks';
 import BoardSurface from './BoardSurface';
 import SampleElement from './SampleElement';
@@ -20,7 +18,6 @@ export default function Board({ screen, drawn, extent, zoom, ghost, screenRef, p
     const selectedIds = useView('selectedIds');
     const snapsToGrid = useView('snapsToGrid');
     const elements = drawn.map(({ element }) => element);
-    const hints = useMemo(() => drawn.map(({ element }) => layoutHint(element, screen)), [drawn, screen]);
     const { drag, handlers } = useBoardDrag({ elements, zoom, pointOf });
     const selected = new Set(selectedIds);
     const boxOf = (element) => byId(drag.boxes).get(element.id) ?? element;
@@ -36,15 +33,14 @@ export default function Board({ screen, drawn, extent, zoom, ghost, screenRef, p
                         className={clsx(styles.screen, snapsToGrid && styles.grid)}
                         style={{ width: screen.width, height: screen.height, '--zoom': zoom }}
                     >
-                        {drawn.map((each, index) => (
-                            <BoardElement
-                                key={each.element.id}
-                                {...each}
-                                box={boxOf(each.element)}
-                                hint={hints[index]}
-                                isSelected={selected.has(each.element.id)}
+                        <div className={styles.elements} style={{ translate: `${drag.shift.x}px ${drag.shift.y}px` }}>
+                            <BoardElements
+                                screen={screen}
+                                drawn={drawn}
+                                selectedIds={selectedIds}
+                                resizedBox={drag.resizedBox}
                             />
-                        ))}
+                        </div>
                         {ghost && (
                             <div className={styles.ghost} style={styleOf(ghost.element)}>
                                 <SampleElement {...ghost} width={ghost.element.w} height={ghost.element.h} />
@@ -53,7 +49,11 @@ export default function Board({ screen, drawn, extent, zoom, ghost, screenRef, p
                         {drawn.length === 0 && !ghost && (
                             <p className={styles.invitation}>Drag an element or a tag here</p>
                         )}
-                        <BoardMarks boxes={elements.filter(({ id }) => selected.has(id)).map(boxOf)} drag={drag} />
+                        <BoardMarks
+                            boxes={elements.filter(({ id }) => selected.has(id)).map(boxOf)}
+                            drag={drag}
+                            zoom={zoom}
+                        />
                     </div>
                 </div>
             </BoardSurface>

@@ -33,8 +33,25 @@
     background-size: 10px 10px;
 }
 
+/* A drag shifts this boxless parent, and the selected elements inherit the shift. None is rendered or laid out again. */
+.elements {
+    display: contents;
+}
+
 .element {
     position: absolute;
+    contain: layout size;
+    cursor: move;
+}
+
+.element[aria-pressed='true'] {
+    translate: inherit;
+}
+
+/* Under it, a moving pointer is not tested against every element. */
+.shield {
+    position: absolute;
+    inset: 0;
     cursor: move;
 }
 
@@ -125,7 +142,7 @@
 .handle::after {
     content: '';
     position: absolute;
-    inset: -5px;
+    inset: -4px;
 }
 
 .handle[data-handle*='n'] {

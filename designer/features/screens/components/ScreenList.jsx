@@ -13,6 +13,10 @@ import { moveScreen } from '../services/screenCommands';
 import NewScreenDialog from './NewScreenDialog';
 import styles from './ScreenList.module.css';
 
+function reveal(row) {
+    row?.scrollIntoView({ block: 'nearest' });
+}
+
 function ScreenRow({ screen, isOpen, isStart }) {
     const { setNodeRef, listeners, transform, transition } = useSortable({ id: screen.id });
     const Icon = nearestSize(screen).value === 'phone' ? Smartphone : Tablet;
@@ -20,6 +24,7 @@ function ScreenRow({ screen, isOpen, isStart }) {
         <li ref={setNodeRef} style={{ transform: transform && `translateY(${transform.y}px)`, transition }}>
             <button
                 type="button"
+                ref={isOpen ? reveal : null}
                 aria-current={isOpen}
                 className={styles.row}
                 onClick={() => goTo({ page: 'screens', screenId: screen.id })}

@@ -4,15 +4,17 @@ import { idsOf } from '../../../utils/lists';
 import { placeBoxes } from '../services/elementCommands';
 import { boundsOf, linesOf, linesTouching, moved, overlaps, resized } from '../utils/geometry';
 
-const AT_REST = { boxes: [], guides: null, marquee: null };
+const AT_REST = { boxes: [], shift: { x: 0, y: 0 }, resizedBox: null, guides: null, marquee: null };
 
-function outcomeOf({ handle, isOnElement, origin, selected, lines }, delta) {
-    if (!handle && !isOnElement) {
+function outcomeOf({ handle, isOnSelection, origin, selected, lines }, delta) {
+    if (!handle && !isOnSelection) {
         const corners = [origin, { x: origin.x + delta.x, y: origin.y + delta.y }];
         return { ...AT_REST, marquee: boundsOf(corners.map((corner) => ({ ...corner, w: 0, h: 0 }))) };
     }
     const boxes = handle ? [resized(selected[0], handle, delta, lines)] : moved(selected, delta, lines);
-    return { ...AT_REST, boxes, guides: lines && linesTouching(boundsOf(boxes), lines) };
+    const [before, after] = [boundsOf(selected), boundsOf(boxes)];
+    const change = handle ? { resizedBox: boxes[0] } : { shift: { x: after.x - before.x, y: after.y - before.y } };
+    return { ...AT_REST, ...change, boxes, guides: lines && linesTouching(after, lines) };
 }
 
 /**
@@ -28,7 +30,7 @@ export default function useBoardDrag({ elements, zoom, pointOf }) {
         const { selectedIds, snapsToGrid } = viewStore.getState();
         start.current = {
             handle: press.target.dataset.handle,
-            isOnElement: press.target.dataset.elementId !== undefined,
+            isOnSelection: selectedIds.includes(press.target.dataset.elementId),
             origin: pointOf(press),
             selected: elements.filter(({ id }) => selectedIds.includes(id)),
             lines: snapsToGrid ? linesOf(elements.filter(({ id }) => !selectedIds.includes(id))) : null,

@@ -80,34 +80,38 @@ export default function TagPicker({ value, refusalOf, isOptional = false, onChan
             actions={isOptional && value && <Button label="Use no tag" onClick={() => choose(undefined)} />}
         >
             <SearchBox label="Search by name, address, type or unit" inputProps={inputProps} />
-            <div ref={setScroller} className={styles.scroller}>
-                <ul
-                    {...getMenuProps({ 'aria-label': 'Tags' })}
-                    className={styles.list}
-                    style={{ height: virtualizer.getTotalSize() }}
-                >
-                    {virtualizer.getVirtualItems().map(({ index, start }) => (
-                        <TagOption
-                            key={tags[index].id}
-                            {...getItemProps({ item: tags[index], index })}
-                            tag={tags[index]}
-                            devices={project.devices}
-                            refusal={refusalOf(tags[index])}
-                            isLit={index === highlightedIndex}
-                            isChosen={tags[index].id === value}
-                            style={{ top: start, height: OPTION_HEIGHT }}
-                        />
-                    ))}
-                </ul>
-                {tags.length === 0 && (
-                    <EmptyState icon={Tags} title="No such tag" hint="Add or import tags on the Tags page." />
+            <div className={styles.results}>
+                <div ref={setScroller} className={styles.scroller}>
+                    <ul
+                        {...getMenuProps({ 'aria-label': 'Tags' })}
+                        className={styles.list}
+                        style={{ height: virtualizer.getTotalSize() }}
+                    >
+                        {virtualizer.getVirtualItems().map(({ index, start }) => (
+                            <TagOption
+                                key={tags[index].id}
+                                {...getItemProps({ item: tags[index], index })}
+                                tag={tags[index]}
+                                devices={project.devices}
+                                refusal={refusalOf(tags[index])}
+                                isLit={index === highlightedIndex}
+                                isChosen={tags[index].id === value}
+                                style={{ top: start, height: OPTION_HEIGHT }}
+                            />
+                        ))}
+                    </ul>
+                    {tags.length === 0 && (
+                        <EmptyState icon={Tags} title="No such tag" hint="Add or import tags on the Tags page." />
+                    )}
+                </div>
+                {refusal && (
+                    <Banner tone="error" title="This tag cannot be used here" message={refusal.message}>
+                        {refusal.code === 'tagReadOnly' && (
+                            <Button label="Make it writable" onClick={handleAllowWriting} />
+                        )}
+                    </Banner>
                 )}
             </div>
-            {refusal && (
-                <Banner tone="error" title="This tag cannot be used here" message={refusal.message}>
-                    {refusal.code === 'tagReadOnly' && <Button label="Make it writable" onClick={handleAllowWriting} />}
-                </Banner>
-            )}
         </Dialog>
     );
 }

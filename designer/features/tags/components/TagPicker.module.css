@@ -22,8 +22,16 @@
     border-color: var(--error);
 }
 
+.results {
+    display: flex;
+    flex-direction: column;
+    gap: 16px;
+    height: 430px;
+    min-height: 0;
+}
+
 .scroller {
-    height: 390px;
+    flex: 1;
     overflow-y: auto;
     margin: -6px -8px;
 }

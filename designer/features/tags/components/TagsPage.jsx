@@ -20,18 +20,18 @@ import TickedTagsBar from './TickedTagsBar';
 
 function columnsOf({ tickAll, hasSeveralDevices, hasModbus }) {
     return [
-        { title: tickAll, width: '36px' },
+        { title: tickAll, width: '32px' },
         { title: 'Name', width: 'minmax(150px, 3fr)' },
         hasSeveralDevices && { title: 'Device', width: 'minmax(100px, 1fr)' },
         { title: 'Address', width: hasModbus && !hasSeveralDevices ? 'minmax(92px, 1fr)' : 'minmax(130px, 3fr)' },
         hasModbus && { title: 'Area', width: '146px' },
-        hasModbus && { title: 'Wire offset', width: 'minmax(92px, 1fr)' },
+        hasModbus && { title: 'Wire offset', width: 'minmax(88px, 1fr)' },
         { title: 'Type', width: '88px' },
-        { title: 'Writable', width: '68px' },
-        { title: 'Scale', width: 'minmax(62px, 0.7fr)' },
-        { title: 'Offset', width: 'minmax(58px, 0.7fr)' },
-        { title: 'Unit', width: 'minmax(58px, 0.7fr)' },
-        { title: 'Used', width: '46px' },
+        { title: 'Writable', width: '66px' },
+        { title: 'Scale', width: 'minmax(58px, 0.7fr)' },
+        { title: 'Offset', width: 'minmax(56px, 0.7fr)' },
+        { title: 'Unit', width: 'minmax(56px, 0.7fr)' },
+        { title: 'Used', width: '44px' },
         { title: '', width: '64px' },
     ].filter(Boolean);
 }
