@@ -1,4 +1,4 @@
-const CHECK_INTERVAL_MS = 5 * 60 * 1000;
+const CHECK_INTERVAL_MS = 60000;
 const TICKET_ERRORS = ['ticketRefused', 'ticketExpired', 'accessChanged'];
 
 /** Gets the ticket for each new socket, and hands a renewed one to the open socket, so that renewal leaves no gap. */

@@ -23,6 +23,9 @@ export const REMOTE_ERRORS = {
     commandTooLate: 'The command reached the gateway too late, so it was dropped.',
     gatewayWriteUnanswered: 'The gateway did not answer. The write may have been applied, so check the machine.',
     gatewayStorageFailed: 'The gateway cannot save to its disk. Free some space on its PC.',
+
+    noDeviceToken:
+        'This device got no address for notifications. Check the internet connection, or ask who published the app.',
 };
 
 export const remoteError = defineErrors(REMOTE_ERRORS, {

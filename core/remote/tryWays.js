@@ -1,5 +1,6 @@
 import { LinesideError } from '../errors.js';
 import { explained } from '../link/errors.js';
+import { remoteError } from './errors.js';
 
 const CONNECT_TIMEOUT_MS = 10000;
 
@@ -15,7 +16,7 @@ function waysOf({ host, port, relayId }, getRelayWay) {
 
 /** The last error. It stops the retries only if no way can work without a person: the LAN needs no licence. */
 function errorOfAll(errors) {
-    const last = errors[errors.length - 1];
+    const last = errors.at(-1) ?? remoteError('gatewayUnreachable');
     if (!last.needsPerson || errors.every((error) => error.needsPerson)) {
         return last;
     }

@@ -22,18 +22,23 @@ function presentedFingerprint(platform, way) {
     });
 }
 
-function visit({ connection, platform, getTicket, getRelayWay }, errand) {
-    async function visitBy(way, renew) {
+/** A stored ticket that is refused gets one more round, with a new one. */
+async function visit({ connection, platform, getTicket, getRelayWay }, errand) {
+    let renew = false;
+    async function visitBy(way) {
         const channel = new GatewayChannel({ platform });
         try {
             await channel.open({ way, fingerprint: connection.certFingerprint, getTicket: () => getTicket({ renew }) });
             return await errand(channel);
+        } catch (error) {
+            renew ||= error.code === 'ticketRefused';
+            throw error;
         } finally {
             channel.close();
         }
     }
-    const tryAll = (renew) => tryWays({ connection, getRelayWay }, (way) => visitBy(way, renew));
-    return tryAll(false).then((first) => (first.error?.code === 'ticketRefused' ? tryAll(true) : first));
+    const first = await tryWays({ connection, getRelayWay }, visitBy);
+    return first.error && renew ? tryWays({ connection, getRelayWay }, visitBy) : first;
 }
 
 async function fetchProjectText(channel, onProgress) {

@@ -5,7 +5,7 @@ import { untilOnline } from '../support/gateway/headlessPhone.js';
 import { usePhones } from './phoneOnManualClock.js';
 
 const phones = usePhones();
-const FIVE_MINUTES_MS = 5 * 60 * 1000;
+const ONE_MINUTE_MS = 60000;
 const SLOW_POLLS = { pollMs: 10000 };
 const storedOrNew = async ({ renew }) => (renew ? 'new' : 'stored');
 
@@ -13,7 +13,7 @@ test('a renewed ticket is handed to the open socket', async () => {
     const tickets = ['first', 'renewed'];
     const { fake, pass, endings } = await phones.start({ hello: SLOW_POLLS, getTicket: async () => tickets.shift() });
 
-    await pass(FIVE_MINUTES_MS);
+    await pass(ONE_MINUTE_MS);
 
     await eventually(() => expect(fake.tickets).toEqual(['first', 'renewed']));
     expect(endings).toEqual([]);
@@ -24,7 +24,7 @@ test('a renewal that fails leaves the socket open', async () => {
     const getTicket = async () => tickets.shift() ?? Promise.reject(serverError('serverUnavailable'));
     const { link, pass, endings } = await phones.start({ hello: SLOW_POLLS, getTicket });
 
-    await pass(FIVE_MINUTES_MS);
+    await pass(ONE_MINUTE_MS);
 
     expect([link.status.state, endings]).toEqual(['online', []]);
 });
