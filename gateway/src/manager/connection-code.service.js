@@ -41,11 +41,12 @@ export class ConnectionCodeService {
         const hosts = hostsFor(this.#settings.phoneBind);
         const fields = {
             mode: 'remote',
-            name: this.#enrolment.current?.name.slice(0, MAX_CONNECTION_NAME_LENGTH).toWellFormed(),
             host: hosts.includes(chosenHost) ? chosenHost : hosts[0],
             port: this.#listener.port,
             relayId: this.#enrolment.current?.relayId,
             fingerprint: this.#identity.fingerprint,
+            // The app's router decodes a link before it parses it, so a "#" here would cut off whatever followed.
+            name: this.#enrolment.current?.name.slice(0, MAX_CONNECTION_NAME_LENGTH).toWellFormed(),
         };
         const link = `lineside://connection-editor?${stringify(fields)}`;
         // An open page asks every second.

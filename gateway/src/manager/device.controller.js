@@ -1,5 +1,6 @@
 import { asksToConfirmServer } from '@lineside/core/protocols/opcua/errors.js';
 import { derOfPem } from '@lineside/core/protocols/opcua/identity.js';
+import { formatFingerprint } from '@lineside/core/remote/fingerprint.js';
 import {
     BadRequestException,
     Bind,
@@ -82,7 +83,8 @@ export class DeviceController {
             throw new FormRefusal(await this.#page(device, { isOtherCertificate: true }));
         }
         await this.#plants.changeOpcuaAccess(id, { trusted });
-        await this.#audit.noteFromManager({ action: 'trust', subject: device.name, newValue: trusted.thumbprint });
+        const newValue = formatFingerprint(trusted.thumbprint);
+        await this.#audit.noteFromManager({ action: 'trust', subject: device.name, newValue });
         return backTo(device);
     }
 

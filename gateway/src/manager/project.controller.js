@@ -1,6 +1,7 @@
-import { describeProblem } from '@lineside/core/project/problems.js';
+import { pathText } from '@lineside/core/project/problems.js';
 import { MAX_FILE_BYTES } from '@lineside/core/project/projectFile.js';
 import {
+    BadRequestException,
     Bind,
     Controller,
     Dependencies,
@@ -42,12 +43,12 @@ export class ProjectController {
     @Bind(UploadedFile())
     async install(file) {
         if (!file) {
-            throw new FormRefusal(this.#page({ problems: ['Choose a project file first.'] }));
+            throw new BadRequestException();
         }
         const before = this.#plants.project;
         const problems = await this.#plants.install(file.buffer.toString('utf8'));
         if (problems.length > 0) {
-            throw new FormRefusal(this.#page({ problems: problems.map(describeProblem) }));
+            throw new FormRefusal(this.#page({ problems }));
         }
         const { name, version, checksum } = this.#plants.project;
         if (checksum !== before?.checksum) {
@@ -68,6 +69,6 @@ export class ProjectController {
     }
 
     #page({ problems = [], isJustInstalled = false }) {
-        return renderPage('project', { running: this.#plants.running, problems, isJustInstalled });
+        return renderPage('project', { running: this.#plants.running, problems, isJustInstalled, pathText });
     }
 }
