@@ -11,6 +11,15 @@ function refusal(path, code, details) {
     return [problemAt({}, path, projectError(code, details))];
 }
 
+function jsonOrNull(text) {
+    try {
+        // `trim` also takes off a byte-order mark.
+        return JSON.parse(text.trim());
+    } catch {
+        return null;
+    }
+}
+
 // Other tools write an absent field as null.
 function dropNulls(data) {
     const listOf = (list) => (Array.isArray(list) ? list : []);
@@ -41,16 +50,10 @@ export function parseProjectText(text) {
     if (text.length > MAX_FILE_BYTES) {
         return { data: null, problems: fileSizeProblems(text.length) };
     }
-    // `trim` also takes off a byte-order mark.
-    const json = text.trim();
-    let data;
-    try {
-        data = JSON.parse(json);
-    } catch {
-        return { data: null, problems: refusal([], /^\{\s*"/.test(json) ? 'fileCutOrEdited' : 'fileNotJson') };
-    }
+    const data = jsonOrNull(text);
     if (!Number.isInteger(data?.format)) {
-        return { data: null, problems: refusal([], 'fileNotJson') };
+        const wasProject = /"(format|startScreenId)"\s*:/.test(text);
+        return { data: null, problems: refusal([], wasProject ? 'fileCutOrEdited' : 'fileNotJson') };
     }
     if (data.format > PROJECT_FORMAT) {
         return { data: null, problems: refusal(['format'], 'newerFormat', { format: data.format }) };
