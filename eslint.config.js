@@ -13,7 +13,7 @@ function folders(names, message) {
 }
 
 const NO_TOOLING = folders(
-    ['dev', 'preview', 'test', 'bench'],
+    ['dev', 'dev-phone', 'preview', 'test', 'bench'],
     'The product works with dev/, test/ and bench/ deleted.',
 );
 const NO_NODE = { regex: '^node:', message: 'This code also runs where Node is not.' };

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import DevelopmentBuild from './DevelopmentBuild';
+
+registerRootComponent(DevelopmentBuild);
