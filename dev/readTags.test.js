@@ -1,12 +1,11 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
-import { fixturePath } from '@lineside/test/support/tagLists.js';
+import { fixturePath } from '@lineside/test/tag-import/tagLists.js';
 
 const MAP_OPTIONS = ['--addresses', 'numbers', '--factor', 'divides', '--area', 'inputRegister'];
 
 /** As npm runs it for someone who stands in the fixtures' folder. */
 function readTags(...args) {
-    const env = { ...process.env, INIT_CWD: path.resolve(fixturePath('')) };
+    const env = { ...process.env, INIT_CWD: fixturePath('') };
     return spawnSync(process.execPath, ['dev/readTags.js', ...args], { env, encoding: 'utf8' });
 }
 

@@ -1,6 +1,5 @@
 import { FileRefusal } from '../reading/errors.js';
 import { checkFileSize } from '../reading/limits.js';
-import { decodeText } from './decodeText.js';
 import { delimitedSheet } from './delimitedSheet.js';
 import { workbookSheets } from './workbookSheets.js';
 
@@ -26,6 +25,8 @@ export async function openTagFile(bytes, chosenEncoding) {
     if (startsWith(bytes, ZIP_SIGNATURE)) {
         return { sheets: (await workbookSheets(bytes)).filter(({ rows }) => rows.length > 0) };
     }
+    // The encodings' tables are large, so they load on first use.
+    const { decodeText } = await import('./decodeText.js');
     const { text, encoding } = decodeText(bytes, chosenEncoding);
     if (text.includes('\0')) {
         throw new FileRefusal('This is neither text nor a workbook. Export the tags as .xlsx, CSV, SDF or L5X.');

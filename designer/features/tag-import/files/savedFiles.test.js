@@ -1,4 +1,4 @@
-import { fixture, read, workbookOf } from '@lineside/test/support/tagLists.js';
+import { fixture, read, workbookOf } from '@lineside/test/tag-import/tagLists.js';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { MAX_FILE_MEGABYTES, MAX_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../reading/limits.js';

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
+import { openTagFile } from '../files/openTagFile.js';
 import { FileRefusal } from '../reading/errors.js';
 import { checkFileSize } from '../reading/limits.js';
 import { readTagList } from '../reading/readTagList.js';
 
 async function openPicked(picked, encoding) {
     checkFileSize(picked.size);
-    // The encodings' tables are large, so they load on first use.
-    const { openTagFile } = await import('../files/openTagFile.js');
     return openTagFile(new Uint8Array(await picked.arrayBuffer()), encoding);
 }
 

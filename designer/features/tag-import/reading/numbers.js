@@ -35,9 +35,7 @@ function markQuestion({ text, line }) {
 
 /** The mark by which to read numbers such as 1,000. The file's other numbers tell it, or else a person does. */
 function settleMark(cells, separator, reading) {
-    const marked = cells
-        .filter(({ text }) => /[.,]/.test(text))
-        .map((cell) => ({ ...cell, marks: marksOf(cell.text) }));
+    const marked = cells.map((cell) => ({ ...cell, marks: marksOf(cell.text) }));
     const doubtful = marked.filter(({ marks }) => marks.length > 1);
     const proven = new Set(marked.flatMap(({ marks }) => (marks.length === 1 ? marks : [])));
     if (proven.size === 1) {
@@ -50,19 +48,22 @@ function settleMark(cells, separator, reading) {
 
 /** Returns `numberIn(record, field)` for the records' number `fields`. An empty cell gives undefined. */
 export function numberReader({ records, fields, separator }, reading) {
-    const typed = records.flatMap((record) =>
+    const marked = records.flatMap((record) =>
         fields
-            .filter((field) => record[field] !== '' && !record.numeric.includes(field))
+            .filter((field) => /[.,]/.test(record[field]) && !record.numeric.includes(field))
             .map((field) => ({ text: record[field], line: record.line })),
     );
-    const settled = settleMark(typed, separator, reading);
+    const settled = settleMark(marked, separator, reading);
 
     return (record, field) => {
         const text = record[field];
         if (text === '') {
             return undefined;
         }
-        const marks = record.numeric.includes(field) ? ['point'] : marksOf(text);
+        if (/^\d+$/.test(text) || record.numeric.includes(field)) {
+            return Number(text);
+        }
+        const marks = marksOf(text);
         if (marks.length === 0) {
             throw new RowRefusal(`“${text}” is not a number. Write a plain one, such as 0.1.`);
         }

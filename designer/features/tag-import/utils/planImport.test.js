@@ -1,4 +1,4 @@
-import { fixture, read } from '@lineside/test/support/tagLists.js';
+import { fixture, read } from '@lineside/test/tag-import/tagLists.js';
 import { applyRows, changesProject, matchEntries, planRows } from './planImport.js';
 import { NEW_DEVICE, NO_DEVICE, targetsOf } from './targets.js';
 

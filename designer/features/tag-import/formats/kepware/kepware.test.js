@@ -1,4 +1,4 @@
-import { fixture, read } from '@lineside/test/support/tagLists.js';
+import { fixture, read } from '@lineside/test/tag-import/tagLists.js';
 
 const EXPORT = fixture('kepware.csv').toString();
 const [HEADER] = EXPORT.split('\n');

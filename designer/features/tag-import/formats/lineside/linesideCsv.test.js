@@ -1,4 +1,4 @@
-import { fixture, read } from '@lineside/test/support/tagLists.js';
+import { fixture, read } from '@lineside/test/tag-import/tagLists.js';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { writeTagsCsv } from './writeTagsCsv.js';

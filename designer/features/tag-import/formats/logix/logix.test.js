@@ -1,4 +1,4 @@
-import { fixture, read } from '@lineside/test/support/tagLists.js';
+import { fixture, read } from '@lineside/test/tag-import/tagLists.js';
 
 function addressesIn({ tags }, start) {
     return tags.map(({ address }) => address).filter((address) => address.startsWith(start));

@@ -1,4 +1,4 @@
-import { fixture, read, workbookOf } from '@lineside/test/support/tagLists.js';
+import { fixture, read, workbookOf } from '@lineside/test/tag-import/tagLists.js';
 
 const MAP = fixture('meter-map.csv');
 const ANSWERS = { addresses: 'offsets', factor: 'divides', area: 'holdingRegister' };

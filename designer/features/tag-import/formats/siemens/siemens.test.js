@@ -1,4 +1,4 @@
-import { fixture, read, workbookOf } from '@lineside/test/support/tagLists.js';
+import { fixture, read, workbookOf } from '@lineside/test/tag-import/tagLists.js';
 
 describe('PLC tags', () => {
     const readTable = () => read(fixture('tia-plc-tags.csv'));

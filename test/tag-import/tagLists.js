@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { openTagFile } from '@lineside/designer/features/tag-import/files/openTagFile.js';
 import { readTagList } from '@lineside/designer/features/tag-import/reading/readTagList.js';
 import writeExcelFile from 'write-excel-file/node';
 
-/** From the project's root, where the tests run. */
 export function fixturePath(name) {
-    return `designer/features/tag-import/fixtures/${name}`;
+    return fileURLToPath(new URL(`../../designer/features/tag-import/fixtures/${name}`, import.meta.url));
 }
 
 export function fixture(name) {
