@@ -18,10 +18,9 @@ function summaryOf(rows) {
     }
     const updated = rows.filter(({ existing }) => existing).length;
     const writable = rows.filter(({ tag }) => tag.writable).length;
-    const [addedText, updatedText, writableText] = [rows.length - updated, updated, writable].map((count) =>
-        count.toLocaleString('en'),
-    );
-    return `${addedText} added and ${updatedText} updated, ${writableText} of them writable.`;
+    const counts = Object.entries({ added: rows.length - updated, updated }).filter(([, count]) => count > 0);
+    const changes = counts.map(([status, count]) => `${count.toLocaleString('en')} ${status}`).join(' and ');
+    return `${changes}, ${writable === 0 ? 'none' : writable.toLocaleString('en')} writable.`;
 }
 
 export default function PreviewStep({ tagList, onBack, onClose }) {

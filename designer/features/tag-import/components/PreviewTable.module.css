@@ -51,7 +51,7 @@
 
 /* Under the name. */
 .note {
-    margin: -8px 0 2px 212px;
+    margin: -8px 0 2px 206px;
     color: var(--secondary);
     font-size: 12px;
     overflow-wrap: anywhere;

@@ -1,4 +1,5 @@
-import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
+import { PROTOCOL_CHOICES } from '../../../constants/choices.js';
+import { FileRefusal } from './errors.js';
 import { isMost } from './table.js';
 
 // Only telling forms. K0001 and D100 are valid Logix names, but more often another maker's addresses.
@@ -9,17 +10,15 @@ const TELLING_ADDRESSES = {
     logix: /^(Program:|[a-z_]\w*(\[[\d,]+\])?\.[a-z_])/i,
 };
 
-const QUESTION = {
-    id: 'protocol',
-    label: 'Which protocol are these addresses for?',
-    options: Object.entries(PROTOCOLS).map(([value, { name }]) => ({ value, label: name })),
-};
-
 /** The protocol of a list that does not name one. */
 export function askProtocol(records, reading) {
     const addresses = records.map(({ address }) => address).filter(Boolean);
+    if (addresses.length === 0) {
+        throw new FileRefusal('No row of the file has an address. Fill in that column.');
+    }
     const evident = Object.keys(TELLING_ADDRESSES).find((protocol) =>
         isMost(addresses, (address) => TELLING_ADDRESSES[protocol].test(address)),
     );
-    return reading.ask(QUESTION, evident);
+    const label = `Which protocol has addresses such as “${addresses[0]}”?`;
+    return reading.ask({ id: 'protocol', label, options: PROTOCOL_CHOICES }, evident);
 }

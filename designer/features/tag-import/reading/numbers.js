@@ -35,7 +35,7 @@ function markQuestion({ text, line }) {
 
 /** The mark by which to read numbers such as 1,000. The file's other numbers tell it, or else a person does. */
 function settleMark(cells, separator, reading) {
-    const marked = cells.map((cell) => ({ ...cell, marks: marksOf(cell.text) }));
+    const marked = cells.map(({ text, line }) => ({ text, line, marks: marksOf(text) }));
     const doubtful = marked.filter(({ marks }) => marks.length > 1);
     const proven = new Set(marked.flatMap(({ marks }) => (marks.length === 1 ? marks : [])));
     if (proven.size === 1) {

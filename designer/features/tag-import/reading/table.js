@@ -21,10 +21,11 @@ export function isMost(items, test) {
  * maps a field to its column's index. `numeric` lists the fields that a workbook holds as numbers.
  */
 export function recordsOf(sheet, header, columns, clean = (text) => text) {
-    const fields = Object.entries(columns);
+    const fields = Object.entries(columns).filter(([, index]) => index !== -1);
+    const blanks = Object.fromEntries(Object.keys(columns).map((field) => [field, '']));
     const width = sheet.separator && header ? header.cells.length : Infinity;
     return sheet.rows.slice(sheet.rows.indexOf(header) + 1).map(({ line, cells }) => {
-        const record = { line, isOverlong: cells.slice(width).some((cell) => cell !== ''), numeric: [] };
+        const record = { line, isOverlong: cells.slice(width).some((cell) => cell !== ''), numeric: [], ...blanks };
         for (const [field, index] of fields) {
             record[field] = clean(String(cells[index] ?? ''));
             if (typeof cells[index] === 'number') {

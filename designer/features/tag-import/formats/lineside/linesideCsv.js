@@ -4,7 +4,7 @@ import { areaOfReference } from '@lineside/core/protocols/modbus/address.js';
 import { WORD_ORDERS } from '@lineside/core/protocols/modbus/options.js';
 import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
 import { askProtocol } from '../../reading/askProtocol.js';
-import { RowRefusal } from '../../reading/errors.js';
+import { FileRefusal, RowRefusal } from '../../reading/errors.js';
 import { readFlag } from '../../reading/flags.js';
 import { numberReader } from '../../reading/numbers.js';
 import { findHeader, isMost, keyOf, recordsOf } from '../../reading/table.js';
@@ -29,6 +29,7 @@ const TITLES = {
 };
 
 const PROTOCOL_IDS = Object.keys(PROTOCOLS);
+const FOREIGN_SCALING = /fa[ck]tor$|^(offset|scaling|gain|multiplier|divisor)$/;
 const REGISTER_NUMBER = /^(\d|[\da-f]{4}h?$)/i;
 
 /** The choice that a text spells in any letter case. Other text comes back as it is, for the schema to refuse. */
@@ -47,6 +48,16 @@ function couldBeVendorMap(records) {
             !PROTOCOL_IDS.includes(protocol.toLowerCase()) &&
             areaOfReference(address)?.toLowerCase() !== area.toLowerCase(),
     );
+}
+
+/** Others' lists have a Factor that may divide, or an Offset that is a place in a data block. */
+function refuseForeignScaling({ header, columns }) {
+    const foreign = header.cells.find((title) => FOREIGN_SCALING.test(keyOf(title)));
+    if (foreign && columns.scale === -1) {
+        throw new FileRefusal(
+            `It is not clear what the column “${foreign}” does. Remove it, or give both a scale and an offset column: value = raw × scale + offset.`,
+        );
+    }
 }
 
 /** A list typed by hand may name its types as the PLC does. */
@@ -87,9 +98,10 @@ export const linesideCsv = {
             return null;
         }
         const records = recordsOf(sheet, found.header, found.columns, withoutApostrophe);
-        return couldBeVendorMap(records) ? null : { records, columns: found.columns };
+        return couldBeVendorMap(records) ? null : { records, ...found };
     },
-    read({ records, columns }, reading, { separator }) {
+    read({ records, header, columns }, reading, { separator }) {
+        refuseForeignScaling({ header, columns });
         const listProtocol = columns.protocol === -1 ? askProtocol(records, reading) : undefined;
         const numberIn = numberReader({ records, fields: ['scale', 'offset'], separator }, reading);
         reading.eachRow(records, (record) => {

@@ -82,3 +82,7 @@ test('a second row of the same name is skipped', async () => {
 
     expect(skipped).toMatchObject([{ line: 3, reason: expect.stringMatching(/Line 2 has the same name/) }]);
 });
+
+test('an Offset with no scale beside it is not added to the values', async () => {
+    await expect(read('Name,Type,Offset,Address\nSpeed,Real,4.0,DB1.DBD4')).rejects.toThrow(/column “Offset”/);
+});

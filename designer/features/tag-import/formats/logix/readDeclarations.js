@@ -66,7 +66,7 @@ export function readDeclarations({ declarations, types, adviceOnType }, reading)
         if (variable.refusal) {
             throw new RowRefusal(variable.refusal);
         }
-        const leaves = leavesOf(variable.name, variable, types).map((leaf) => ({ ...leaf, line: variable.line }));
+        const leaves = leavesOf(variable.name, variable, types).map((leaf) => ({ line: variable.line, ...leaf }));
         reading.eachRow(leaves, (leaf) => addLeaf(leaf, variable));
     });
 }

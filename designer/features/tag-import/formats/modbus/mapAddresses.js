@@ -9,6 +9,9 @@ const THOUSANDS = /^([1-9]\d{0,2})[.,'\s](\d{3})$/;
 const HEX_MARK = /^0x|h$/i;
 
 function partsOf(text) {
+    if (/^\d+$/.test(text)) {
+        return { first: text };
+    }
     const [, first, bit, last] = (/\d/.test(text) && CELL.exec(text.replace(THOUSANDS, '$1$2'))) || [];
     return { first, bit, last };
 }

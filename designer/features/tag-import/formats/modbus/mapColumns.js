@@ -80,7 +80,7 @@ function letterOf(index) {
     return index < 26 ? letter : letterOf(Math.floor(index / 26) - 1) + letter;
 }
 
-function holdsAddress({ cells }) {
+export function holdsAddress({ cells }) {
     return cells.some((cell) => looksLikeAddress(String(cell)));
 }
 

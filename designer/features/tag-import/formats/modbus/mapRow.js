@@ -128,15 +128,17 @@ export function statedOfRow(record, map, reading) {
     refuseUnlessRegister(record);
     const type = typeOf(record, map, reading);
     const { dataType } = type;
-    const place = placeOfRow(record, { area: areaOf(record, dataType, map), dataType }, map);
+    const { address, area } = placeOfRow(record, { area: areaOf(record, dataType, map), dataType }, map);
     return {
-        ...place,
-        ...(isNumeric(dataType) && scalingOf(record, map)),
+        name: map.nameOf(record),
+        address,
+        area,
         dataType,
-        writable: writableOf(record, place.area, map),
+        writable: writableOf(record, area, map),
         unit: unitOf(record),
         length: dataType === 'string' ? lengthOf(record, type, map) : undefined,
         wordOrder: spansRegisters(dataType) ? wordOrderOf(record, type) : undefined,
         unitId: map.numberIn(record, 'unitId'),
+        ...(isNumeric(dataType) && scalingOf(record, map)),
     };
 }

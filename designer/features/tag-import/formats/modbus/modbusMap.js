@@ -4,7 +4,7 @@ import { numberReader } from '../../reading/numbers.js';
 import { isMost, recordsOf } from '../../reading/table.js';
 import { isUnmarkedHex, looksLikeAddress } from './mapAddresses.js';
 import { areaOfHeading, isFunctionTitle } from './mapAreas.js';
-import { askColumns, findMapHeader, headsOtherColumns, isHeader } from './mapColumns.js';
+import { askColumns, findMapHeader, headsOtherColumns, holdsAddress, isHeader } from './mapColumns.js';
 import { ADDRESSES, AREA, DIGITS, FACTOR, TEXT_LENGTH } from './mapQuestions.js';
 import { statedOfRow } from './mapRow.js';
 import { typeNamed } from './mapTypes.js';
@@ -80,11 +80,7 @@ export const modbusMap = {
     title: 'Modbus register map',
     find(sheet) {
         const header = findMapHeader(sheet);
-        const hasNumbers = isMost(
-            sheet.rows,
-            ({ cells }) => cells.length > 1 && cells.map(String).some(looksLikeAddress),
-        );
-        return header || hasNumbers ? { header } : null;
+        return header || isMost(sheet.rows, (row) => row.cells.length > 1 && holdsAddress(row)) ? { header } : null;
     },
     read({ header }, reading, sheet) {
         const columns = askColumns(sheet, header, reading);
@@ -98,16 +94,13 @@ export const modbusMap = {
                 { records: registers, fields: ['factor', 'offset'], separator: sheet.separator },
                 reading,
             ),
+            nameOf: namer(registers),
         };
-        const nameOf = namer(registers);
         reading.eachRow(records, (record) => {
             if (record.isInOtherTable) {
                 throw new RowRefusal(OTHER_TABLE);
             }
-            reading.add(
-                { line: record.line, protocol: 'modbus' },
-                { name: nameOf(record), ...statedOfRow(record, map, reading) },
-            );
+            reading.add({ line: record.line, protocol: 'modbus' }, statedOfRow(record, map, reading));
         });
     },
 };
