@@ -5,6 +5,7 @@ import { startEverything } from './run/startEverything.js';
 import { summaryOf } from './run/summary.js';
 
 let children = null;
+let isReady = false;
 
 // The plant, the bridge and the stand-ins live in this process, and end with it.
 async function exit(code) {
@@ -19,6 +20,13 @@ function fail(error) {
     }
 }
 
+// Until all is ready, a child may warn of the very thing that the set-up is about to mend.
+function showTrouble(line) {
+    if (isReady) {
+        console.error(line);
+    }
+}
+
 ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => exit(0)));
 process.on('uncaughtException', fail);
 
@@ -27,6 +35,7 @@ if (options.wantsHelp) {
     console.log(USAGE);
 } else {
     console.log('Starting Lineside…');
-    children = new Children({ logFolder: options.folders.logs, onTrouble: console.error, onDeath: fail });
+    children = new Children({ logFolder: options.folders.logs, onTrouble: showTrouble, onDeath: fail });
     console.log(summaryOf(await startEverything(options, children), options));
+    isReady = true;
 }

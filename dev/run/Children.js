@@ -10,12 +10,9 @@ const END_WITH_PARENT = new URL('endWithParent.js', import.meta.url).href;
 const LAST_LINE_COUNT = 20;
 const STOP_GRACE_MS = 5000;
 
-// Nest prints its warnings on standard output.
-const WARNING_LINE = /^\[Nest\].* WARN /;
-
 /**
- * The Node programs that the dev command runs. All that one prints goes to its log file. Once it is ready, its
- * errors and warnings also go to `onTrouble(line)`, and its unasked end to `onDeath(error)`.
+ * The Node programs that the dev command runs. All that one prints goes to its log file. Once it is ready, each line
+ * that its `isTrouble(line, isError)` picks also goes to `onTrouble(line)`, and its unasked end to `onDeath(error)`.
  */
 export class Children {
     isStopping = false;
@@ -28,7 +25,7 @@ export class Children {
     }
 
     /** Resolves with its last lines once one matches `readyLine`, and rejects with them if it ends before that. */
-    async start({ name, script, args = [], cwd, env, readyLine }) {
+    async start({ name, script, args = [], cwd, env, readyLine, isTrouble }) {
         if (this.isStopping) {
             throw new DevError(`The ${name} process was not started, as everything is stopping.`);
         }
@@ -56,7 +53,7 @@ export class Children {
                 if (!isReady && readyLine.test(line)) {
                     isReady = true;
                     resolve(lastLines.join('\n'));
-                } else if (isReady && !this.isStopping && (isError || WARNING_LINE.test(line))) {
+                } else if (isReady && !this.isStopping && isTrouble(line, isError)) {
                     onTrouble(`[${name}] ${line}`);
                 }
             };

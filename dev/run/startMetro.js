@@ -5,6 +5,8 @@ import { ROOT } from './options.js';
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 const OFF_THE_NETWORK = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Offline, the CLI cannot fetch its list of a manifest's picture fields. Our manifest has none.
+const OFFLINE_WARNING = 'Unable to resolve manifest assets';
 
 function startMetro(children, { name, folder, port, flags, env }) {
     return children.start({
@@ -14,6 +16,7 @@ function startMetro(children, { name, folder, port, flags, env }) {
         cwd: path.join(ROOT, folder),
         env: { ...OFF_THE_NETWORK, ...env },
         readyLine: /Waiting on http/,
+        isTrouble: (line, isError) => isError && !line.includes(OFFLINE_WARNING),
     });
 }
 

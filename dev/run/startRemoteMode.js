@@ -7,6 +7,11 @@ import { setUpSite } from './setUpSite.js';
 const SETUP_LINK = /\S+\/setup\/\S+/;
 const MANAGER_LINE = /Manager +(http\S+)/;
 
+/** Nest prints its warnings on standard output. */
+function isTrouble(line, isError) {
+    return isError || line.includes(' WARN ');
+}
+
 async function startServer(children, { ports, phoneBind, databaseUrl, pushUrl }) {
     const url = loopbackUrl(ports.server);
     const previewOrigins = originsOf(ports.preview);
@@ -27,6 +32,7 @@ async function startServer(children, { ports, phoneBind, databaseUrl, pushUrl })
             PUSH_IOS_TOPIC: 'app.lineside.panel',
         },
         readyLine: /Lineside server is ready/,
+        isTrouble,
     });
     return { url, setupLink: SETUP_LINK.exec(output)?.[0] };
 }
@@ -43,6 +49,7 @@ async function startGateway(children, { ports, phoneBind, folders }) {
             MANAGER_PORT: ports.manager,
         },
         readyLine: MANAGER_LINE,
+        isTrouble,
     });
     return MANAGER_LINE.exec(output)[1];
 }

@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { styleText } from 'node:util';
+import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
 import { BRIDGE_PORT } from '../bridge/constants.js';
 import { MEMBERS, OWNER, PASSWORD } from '../logins.js';
 import { ROOT } from './options.js';
@@ -10,11 +11,11 @@ const LABEL_WIDTH = 19;
 const PORT_WIDTH = 7;
 const EXTRAS_WIDTH = 18;
 
-const PROTOCOLS = {
-    modbus: ['Modbus TCP', ({ unitId }) => `unit ID ${unitId}`],
-    s7: ['Siemens S7', ({ rack, slot }) => `rack ${rack}, slot ${slot}`],
-    logix: ['Logix', (options) => `path ${options.path}`],
-    opcua: ['OPC UA', () => 'sign and encrypt'],
+const EXTRAS = {
+    modbus: ({ unitId }) => `unit ID ${unitId}`,
+    s7: ({ rack, slot }) => `rack ${rack}, slot ${slot}`,
+    logix: (options) => `slot path ${options.path}`,
+    opcua: () => 'sign and encrypt',
 };
 
 function row(label, text) {
@@ -49,7 +50,8 @@ function appSection(ports) {
 }
 
 function plantSection(plant, hosts) {
-    const rows = Object.entries(PROTOCOLS).map(([protocol, [name, extrasOf]]) => {
+    const rows = Object.entries(EXTRAS).map(([protocol, extrasOf]) => {
+        const { name } = PROTOCOLS[protocol];
         const { port, options } = plant.wayIn(protocol);
         const file = path.relative(ROOT, plant.fileOf(protocol));
         return row(name, `port ${String(port).padEnd(PORT_WIDTH)}${extrasOf(options).padEnd(EXTRAS_WIDTH)}${file}`);
