@@ -68,6 +68,15 @@ test('a held button is released when Remote control is switched off', async () =
     await untilPressedOnceAndReleased(ADDRESSES.Jog);
 });
 
+test('the press of a hold that was 600 ms on its way is refused, though its deadline has not passed', async () => {
+    const phone = await site.rawPhone();
+    await phone.subscribe(['Jog']);
+
+    const result = await phone.write({ ...PRESS_JOG, deadline: phone.gatewayNow + 2000 - 600 });
+
+    expect([result.error.code, site.plc.writes]).toEqual(['commandTooLate', []]);
+});
+
 test('a second phone can neither press nor release a held button', async () => {
     const other = await site.rawPhone();
     const { link } = await holdJog();

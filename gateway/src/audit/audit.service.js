@@ -47,8 +47,13 @@ export class AuditService {
     }
 
     /** Resolves with the entries' numbers once they are on the disk. If it rejects, the command must not go ahead. */
-    begin(entries) {
-        return this.#add(entries.map((entry) => ({ ...entry, outcome: 'pending' })));
+    async begin(entries) {
+        try {
+            return await this.#add(entries.map((entry) => ({ ...entry, outcome: 'pending' })));
+        } catch (error) {
+            this.#logger.error(`A command was refused, as its entry could not be stored: ${error.message}`);
+            throw error;
+        }
     }
 
     finish(numbers, { outcome, error }) {

@@ -1,10 +1,12 @@
 import { acknowledged, isUnacknowledged } from '@lineside/core/alarms/alarmStates.js';
 import { linkError } from '@lineside/core/link/errors.js';
 import { CONFIRMED, notConfirmed, refused } from '@lineside/core/link/outcomes.js';
+import { WRITE_DEADLINE_MS } from '@lineside/core/link/timing.js';
 import { rawOfValue, valueOfRaw } from '@lineside/core/project/scaling.js';
 import { remoteError } from '@lineside/core/remote/errors.js';
 import { readOnlyReason } from '@lineside/core/remote/readOnlyReason.js';
 import { mayOperate } from '@lineside/core/remote/server/roles.js';
+import { HOLD_TIMEOUT_MS } from '@lineside/core/remote/timing.js';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { JournalService } from '../alarms/journal.service.js';
 import { ALARM_STATE_WORDS } from '../audit/audit-wording.js';
@@ -14,6 +16,9 @@ import { PLATFORM } from '../tokens.js';
 
 // A write ends this long before its deadline, so that "the device holds 40" reaches a phone that is still waiting.
 const RESULT_TRAVEL_MS = 150;
+
+// A hold's press may be no older than its keep-alives: by the full deadline the finger could be long gone.
+const HOLD_LEAD_MS = WRITE_DEADLINE_MS - HOLD_TIMEOUT_MS;
 
 const SOMEONE_WAS_FIRST = refused({ message: 'It was acknowledged already.' });
 
@@ -115,7 +120,7 @@ export class CommandsService {
         return (
             readOnlyReason({ project, isRemoteControlOn, role: phone.claims.role }, message.checksum) ??
             running.rules.refusalOf(message) ??
-            this.#lateness(phone, message.deadline - RESULT_TRAVEL_MS) ??
+            this.#lateness(phone, message.deadline - (hold ? HOLD_LEAD_MS : RESULT_TRAVEL_MS)) ??
             (hold?.isOver ? linkError('releasedBeforeSent') : null)
         );
     }

@@ -44,6 +44,7 @@ export class PhonesService {
 
     onModuleDestroy() {
         this.#clock.clearTimeout(this.#checkTimer);
+        this.#clock.clearTimeout(this.#helloTimer);
         this.sessions.forEach((session) => session.close(CLOSE_CODES.gatewayStopped));
     }
 
