@@ -154,6 +154,19 @@ test('deleting a tag that is in use says where', async ({ designer }) => {
     ]);
 });
 
+test('an alarm is saved with a threshold that was typed with a comma', async ({ designer }) => {
+    await openProject(designer, await projectFileText());
+    await openPage(designer, 'Alarms');
+    await button(designer, 'Add alarm').click();
+
+    await field(designer, 'Text').fill('Too hot');
+    await bindTo(designer, 'Temperature');
+    await field(designer, 'Threshold').pressSequentially('80,5');
+
+    const { alarms } = JSON.parse(await download(button(designer, 'Save')));
+    expect(alarms).toMatchObject([{ text: 'Too hot', tagId: 'Temperature', condition: 'gt', threshold: 80.5 }]);
+});
+
 test('ticked tags become a screen with a fitting element each', async ({ designer }) => {
     await openProject(designer, await projectFileText({ tags: SKID.tags }));
     await openPage(designer, 'Tags');
@@ -187,6 +200,15 @@ test.describe('the preview', () => {
         await designer.getByRole('switch', { name: 'Run' }).click();
 
         await expect(designer.getByRole('checkbox', { name: 'Run' })).toBeChecked();
+    });
+
+    test('writes nothing while the link is lost', async ({ designer }) => {
+        await button(designer, 'Link lost').click();
+
+        await designer.getByRole('switch', { name: 'Run' }).click({ force: true });
+
+        await expect(designer.getByText('The app writes only while the value is live.')).toBeVisible();
+        await expect(designer.getByRole('checkbox', { name: 'Run' })).not.toBeChecked();
     });
 
     test('holds an input to its range', async ({ designer }) => {

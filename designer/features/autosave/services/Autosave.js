@@ -1,9 +1,23 @@
+import { shallow } from 'zustand/shallow';
+
 const LISTS = ['devices', 'tags', 'screens', 'alarms'];
-const KEYS = ['project', ...LISTS];
+const PAGE_LENGTH = 250;
+
+function pagesOf(list, length) {
+    const starts = Array.from({ length: Math.ceil(length / PAGE_LENGTH) }, (_, page) => page * PAGE_LENGTH);
+    return starts.map((start) => ({ key: `${list} from ${start}`, start, end: start + PAGE_LENGTH }));
+}
+
+/** The `[key, items]` entries of a list that differ from the stored ones. */
+function changedPages(list, items, storedItems = []) {
+    return pagesOf(list, Math.max(items.length, storedItems.length))
+        .filter(({ start, end }) => !shallow(items.slice(start, end), storedItems.slice(start, end)))
+        .map(({ key, start, end }) => [key, items.slice(start, end)]);
+}
 
 /**
  * Keeps the work in progress in `storage`, which has idb-keyval's `getMany` and `setMany`. The work is
- * `{ project, isSaved }`. Each list has a key of its own, so that moving an element does not store 20,000 tags again.
+ * `{ project, isSaved }`. Lists are stored in pages, so that a keystroke does not store 20,000 tags again.
  */
 export class Autosave {
     #storage;
@@ -24,13 +38,18 @@ export class Autosave {
 
     /** The work that was stored last, or null. */
     async load() {
-        const [head, devices, tags, screens, alarms] = await this.#storage.getMany(KEYS);
+        const [head] = await this.#storage.getMany(['head']);
         if (!head) {
             return null;
         }
-        const { isSaved, ...fields } = head;
-        this.#storedProject = { ...fields, devices, tags, screens, alarms };
-        return { project: this.#storedProject, isSaved };
+        const { fields, lengths, isSaved } = head;
+        const project = { ...fields };
+        for (const [index, list] of LISTS.entries()) {
+            const pages = await this.#storage.getMany(pagesOf(list, lengths[index]).map(({ key }) => key));
+            project[list] = pages.flat();
+        }
+        this.#storedProject = project;
+        return { project, isSaved };
     }
 
     /** Stores the work at once. Of several that come during one write, only the last is written. */
@@ -52,12 +71,10 @@ export class Autosave {
         }
         const { project, isSaved } = work;
         const { devices, tags, screens, alarms, ...fields } = project;
-        const changed = LISTS.filter((list) => project[list] !== this.#storedProject?.[list]);
+        const head = { fields, lengths: LISTS.map((list) => project[list].length), isSaved };
+        const pages = LISTS.flatMap((list) => changedPages(list, project[list], this.#storedProject?.[list]));
         try {
-            await this.#storage.setMany([
-                ['project', { ...fields, isSaved }],
-                ...changed.map((list) => [list, project[list]]),
-            ]);
+            await this.#storage.setMany([...pages, ['head', head]]);
         } catch (error) {
             this.#onOutcome(error ?? new Error('The write was aborted.'));
             return;

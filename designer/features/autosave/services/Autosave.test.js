@@ -53,3 +53,14 @@ test('what a failed write left out is stored with the next change', async () => 
 
     expect((await reload()).project.tags[0].name).toBe('Pressure');
 });
+
+test('a long list comes back whole after items left its middle', async () => {
+    const { autosave, reload } = startAutosave();
+    const tags = Array.from({ length: 900 }, (_, index) => ({ id: `tag ${index}` }));
+    await autosave.keep({ project: { ...project, tags }, isSaved: false });
+    const fewerTags = tags.toSpliced(300, 200);
+
+    await autosave.keep({ project: { ...project, tags: fewerTags }, isSaved: false });
+
+    expect((await reload()).project.tags).toEqual(fewerTags);
+});

@@ -15,6 +15,18 @@ function refuseAny([problem]) {
     }
 }
 
+/** Core's sentence for broken JSON sends people to the designer, so here they are told where it breaks. */
+function refuseBrokenJson(text) {
+    try {
+        JSON.parse(text);
+    } catch (cause) {
+        throw new Error(
+            `The file is incomplete or was damaged by editing. Mend it in a text editor: ${cause.message}`,
+            { cause },
+        );
+    }
+}
+
 /**
  * Reads a chosen file as `{ project, repairs, wasChanged }`, whatever problems its content has. `wasChanged` tells of
  * a wrong checksum. Rejects, with the reason, a file that is too large or no project at all.
@@ -23,6 +35,9 @@ export async function readDraft(file) {
     refuseAny(fileSizeProblems(file.size));
     const text = await file.text();
     const { data, problems } = parseProjectText(text);
+    if (problems[0]?.error.code === 'fileCutOrEdited') {
+        refuseBrokenJson(text);
+    }
     refuseAny(problems);
     const strict = await readProjectFile(text, createWebCrypto(crypto));
     return { ...draftOf(data), wasChanged: strict.problems[0]?.error.code === 'checksumMismatch' };

@@ -18,7 +18,7 @@ export default function PreviewPage() {
     const [sizeName, setSizeName] = useState(nearestSize(screen).value);
     const [quality, setQuality] = useState('good');
     const plant = usePretendPlant(bound);
-    const operator = usePretendOperator(plant);
+    const operator = usePretendOperator(plant, quality);
 
     return (
         <>

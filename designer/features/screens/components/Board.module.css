@@ -99,7 +99,6 @@
     font-size: calc(13 * var(--px));
 }
 
-.flag,
 .handle,
 .readout {
     transform: translate(-50%, -50%) scale(calc(1 / var(--zoom)));
@@ -107,7 +106,8 @@
 
 .flag {
     top: 0;
-    left: calc(100% - 22 * var(--px));
+    left: calc(100% - 28px);
+    transform: translate(-50%, -50%) scale(min(1 / var(--zoom), 1.8));
     display: grid;
     place-items: center;
     width: 19px;

@@ -31,6 +31,14 @@ export default function NewScreenDialog({ tagIds = NO_TAGS, onClose }) {
         addScreens(screens);
     }
 
+    function handleKeyDown(event) {
+        if (event.key === 'Enter' && fits) {
+            // Or the key would also press the button that gets the focus back.
+            event.preventDefault();
+            handleAdd();
+        }
+    }
+
     return (
         <Dialog
             title={hasTags ? `Make a screen from ${counted(tags.length, 'tag')}` : 'Add a screen'}
@@ -44,7 +52,7 @@ export default function NewScreenDialog({ tagIds = NO_TAGS, onClose }) {
                 />
             }
         >
-            <Field label="Name" value={name} fallback={usualName} onChange={setName} />
+            <Field label="Name" value={name} fallback={usualName} onChange={setName} onKeyDown={handleKeyDown} />
             <Choices label="Size" options={SIZE_CHOICES} value={sizeName} onChange={setSizeName} />
             {hasTags && fits && (
                 <Banner message="Writable tags become switches and inputs. Give each input its range, and mark what is critical." />

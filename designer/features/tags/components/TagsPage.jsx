@@ -22,7 +22,7 @@ function columnsOf({ tickAll, hasSeveralDevices, hasModbus }) {
     return [
         { title: tickAll, width: '32px' },
         { title: 'Name', width: 'minmax(150px, 3fr)' },
-        hasSeveralDevices && { title: 'Device', width: 'minmax(100px, 1fr)' },
+        hasSeveralDevices && { title: 'Device', width: 'minmax(124px, 1.5fr)' },
         { title: 'Address', width: hasModbus && !hasSeveralDevices ? 'minmax(92px, 1fr)' : 'minmax(130px, 3fr)' },
         hasModbus && { title: 'Area', width: '146px' },
         hasModbus && { title: 'Wire offset', width: 'minmax(88px, 1fr)' },
