@@ -36,12 +36,18 @@ function carry(webSocket, request) {
  * dials only loopback, so no other page or machine can reach a PLC through it.
  *
  * `GET /setup` gives the preview `setup`: `{ seed, serverUrl }`, where `seed` is what `seedApp` takes.
+ * `GET /pushes` is a stream of server-sent events, with each push that `showPush` is given.
  */
 export async function startBridge({ port = BRIDGE_PORT, origins, setup = {} }) {
+    const pushStreams = new Set();
     const server = http.createServer(({ url, headers: { origin } }, response) => {
         if (url === '/setup' && origins.includes(origin)) {
             response.writeHead(200, { 'Content-Type': 'application/json', 'Access-Control-Allow-Origin': origin });
             response.end(JSON.stringify(setup));
+        } else if (url === '/pushes' && origins.includes(origin)) {
+            response.writeHead(200, { 'Content-Type': 'text/event-stream', 'Access-Control-Allow-Origin': origin });
+            response.on('close', () => pushStreams.delete(response)).flushHeaders();
+            pushStreams.add(response);
         } else {
             response.writeHead(403).end();
         }
@@ -52,6 +58,7 @@ export async function startBridge({ port = BRIDGE_PORT, origins, setup = {} }) {
 
     return {
         port: server.address().port,
+        showPush: (push) => pushStreams.forEach((stream) => stream.write(`data: ${JSON.stringify(push)}\n\n`)),
         async stop() {
             webSockets.clients.forEach((webSocket) => webSocket.terminate());
             server.closeAllConnections();

@@ -78,3 +78,13 @@ test('a host that is not loopback is refused, and not taken for loopback', async
 
     expect(accepted).toEqual([]);
 });
+
+test('a push reaches the preview as an event', async () => {
+    const { body } = await fetch(`http://127.0.0.1:${bridge.port}/pushes`, { headers: { origin: PREVIEW } });
+    const reader = body.getReader();
+
+    bridge.showPush({ title: 'Bottling' });
+
+    expect(Buffer.from((await reader.read()).value).toString()).toBe('data: {"title":"Bottling"}\n\n');
+    await reader.cancel();
+});

@@ -8,6 +8,7 @@ import { browserCiphers } from './browserCiphers';
 import { previewBrowser } from './previewBrowser';
 import { previewFiles } from './previewFiles';
 import { previewNotifications } from './previewNotifications';
+import { createPreviewPush } from './previewPush';
 import { seedApp } from './seedApp';
 
 const DATABASE_NAME = 'lineside.db';
@@ -43,6 +44,7 @@ function bridgeAddress() {
 export async function preparePreview() {
     const bridge = bridgeAddress();
     const { seed, serverUrl = null } = await (await fetch(`http://${bridge}/setup`)).json();
+    const push = createPreviewPush({ bridge, serverUrl });
     const services = {
         platform: {
             network: createBridgedNetwork(`ws://${bridge}`),
@@ -56,6 +58,7 @@ export async function preparePreview() {
         http: (url, options) => fetch(url, options),
         browser: previewBrowser,
         notifications: previewNotifications,
+        createPushService: push.createPushService,
         config: { serverUrl, appVersion: version },
     };
 
@@ -69,5 +72,5 @@ export async function preparePreview() {
         }
         localStorage.setItem(INSTALLED_KEY, 'yes');
     }
-    return services;
+    return { services, push };
 }

@@ -1,21 +1,45 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { I18nextProvider } from 'react-i18next';
-import ToastProvider from '../components/ToastProvider';
-import { COLORS } from '../constants/colors';
-import useI18n from '../hooks/useI18n';
-import useSetting from '../hooks/useSetting';
+import { Stack } from 'expo-router';
+import ScreenProviders from '../components/ScreenProviders';
+import SignInPrompt from '../features/account/components/SignInPrompt';
+import AlarmBannerHost from '../features/alarms/components/AlarmBannerHost';
+import CrashOffer from '../features/crash/components/CrashOffer';
+import CrashScreen from '../features/crash/components/CrashScreen';
+import KioskGate from '../features/kiosk/components/KioskGate';
+import useIsLocked from '../features/kiosk/hooks/useIsLocked';
+import PushOpener from '../features/push/components/PushOpener';
 
-const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.background } };
+function behindKioskGate({ route, children }) {
+    return <KioskGate route={route}>{children}</KioskGate>;
+}
+
+export function ErrorBoundary({ error, retry }) {
+    return (
+        <ScreenProviders>
+            <CrashScreen error={error} onRetry={retry} />
+        </ScreenProviders>
+    );
+}
 
 export default function RootLayout() {
-    const i18n = useI18n(useSetting('language'));
+    const isLocked = useIsLocked();
     return (
-        <I18nextProvider i18n={i18n}>
-            <ThemeProvider value={THEME}>
-                <ToastProvider>
-                    <Stack screenOptions={{ headerShown: false }} />
-                </ToastProvider>
-            </ThemeProvider>
-        </I18nextProvider>
+        <ScreenProviders>
+            <AlarmBannerHost>
+                <Stack screenOptions={{ headerShown: false }} screenLayout={behindKioskGate}>
+                    <Stack.Screen name="index" />
+                    <Stack.Protected guard={!isLocked}>
+                        <Stack.Screen name="(tabs)" />
+                        <Stack.Screen name="connection-editor" />
+                        <Stack.Screen name="project-import" />
+                        <Stack.Screen name="panel-settings" />
+                        <Stack.Screen name="sign-in" />
+                        <Stack.Screen name="signed-in" />
+                    </Stack.Protected>
+                </Stack>
+            </AlarmBannerHost>
+            <CrashOffer />
+            <PushOpener />
+            <SignInPrompt />
+        </ScreenProviders>
     );
 }

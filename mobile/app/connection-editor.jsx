@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import ConnectionEditor from '../features/connections/components/editor/ConnectionEditor';
 
 export default function ConnectionEditorRoute() {
-    const { connectionId, mode } = useLocalSearchParams();
-    return <ConnectionEditor connectionId={connectionId} mode={mode} />;
+    const { connectionId, mode, ...linkFields } = useLocalSearchParams();
+    return <ConnectionEditor connectionId={connectionId} mode={mode} linkFields={linkFields} />;
 }

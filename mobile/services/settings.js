@@ -7,12 +7,16 @@ import { LANGUAGES } from './i18n';
 
 const STORAGE_KEY = 'settings';
 
+export const pollMsSchema = z.int().min(MIN_POLL_MS).max(MAX_POLL_MS);
+
 const settingsSchema = z.object({
-    pollMs: z.int().min(MIN_POLL_MS).max(MAX_POLL_MS).default(DEFAULT_POLL_MS),
+    pollMs: pollMsSchema.default(DEFAULT_POLL_MS),
     autoReconnect: z.boolean().default(true),
     keepAwake: z.boolean().default(false),
     // Null follows the phone.
     language: z.enum(LANGUAGES).nullable().default(null),
+    // Null is the server that the app was built for.
+    serverUrl: z.string().nullable().default(null),
     lastConnectionId: z.string().nullable().default(null),
 });
 

@@ -22,11 +22,13 @@ export const MIGRATIONS = [
             CREATE TABLE projects (
                 connectionId TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
                 content TEXT NOT NULL
-            );`,
-    },
-    {
-        version: 2,
-        sql: `
+            );
+            CREATE TABLE alarmCursors (
+                connectionId TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
+                content TEXT NOT NULL
+            );
+            -- A row outlives its connection, until the server has been told.
+            CREATE TABLE pushRegistrations (connectionId TEXT PRIMARY KEY);
             CREATE TABLE alarmEvents (
                 connectionId TEXT NOT NULL REFERENCES connections (id) ON DELETE CASCADE,
                 id TEXT NOT NULL,
@@ -36,6 +38,11 @@ export const MIGRATIONS = [
                 PRIMARY KEY (connectionId, id)
             );
             CREATE INDEX alarmEventsByState ON alarmEvents (connectionId, state, raisedAt);
+            CREATE TABLE watchTimes (
+                connectionId TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
+                watchedUntil INTEGER NOT NULL,
+                lastGap TEXT NOT NULL
+            );
             CREATE TABLE owedReleases (
                 connectionId TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
                 content TEXT NOT NULL

@@ -3,6 +3,7 @@ import { createCiphers } from '@lineside/core/protocols/opcua/ciphers.js';
 import Constants from 'expo-constants';
 import { openDatabaseAsync } from 'expo-sqlite';
 import QuickCrypto from 'react-native-quick-crypto';
+import { createServerPushService } from '../serverPushService';
 import { phoneBrowser } from './phoneBrowser';
 import { phoneCrypto } from './phoneCrypto';
 import { phoneFiles } from './phoneFiles';
@@ -27,6 +28,7 @@ export function createPhoneServices() {
         http: (url, options) => fetch(url, options),
         browser: phoneBrowser,
         notifications: createPhoneNotifications(),
+        createPushService: createServerPushService,
         config: { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, appVersion: Constants.expoConfig.version },
     };
 }

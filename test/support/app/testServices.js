@@ -1,4 +1,5 @@
 import { nodePlatform } from '@lineside/gateway/src/platform/node-platform.js';
+import { createServerPushService } from '@lineside/mobile/services/serverPushService';
 
 function createSecureStore() {
     const entries = new Map();
@@ -34,6 +35,7 @@ export function createTestServices({ sqlite, platform, overrides }) {
             onTokenChange: jest.fn(() => jest.fn()),
             onTap: jest.fn(() => jest.fn()),
         },
+        createPushService: createServerPushService,
         config: { serverUrl: null, appVersion: '1.0.0' },
         ...overrides,
     };

@@ -8,13 +8,18 @@ import IconButton from '../../../components/IconButton';
 import IconWell from '../../../components/IconWell';
 import { COLORS } from '../../../constants/colors';
 import useErrorText from '../../../hooks/useErrorText';
+import GatewayNotes from '../../remote/components/GatewayNotes';
+import AlarmCount from '../../alarms/components/AlarmCount';
 import useLinkStatus from '../hooks/useLinkStatus';
 import useProject from '../hooks/useProject';
 import { MODE_ICONS } from '../utils/modeIcons';
 import OwedReleasesBanner from './OwedReleasesBanner';
 import StatusBadge from './StatusBadge';
 
-function addressOf({ host, port }) {
+function addressOf({ host, port, relayId }) {
+    if (!host) {
+        return relayId;
+    }
     return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }
 
@@ -23,8 +28,9 @@ export default function ConnectionCard({ connection, onOpen, onShowActions }) {
     const errorText = useErrorText();
     const project = useProject(connection.id);
     const status = useLinkStatus(connection.id);
-    const kind = [t(`modes.${connection.mode}`), PROTOCOLS[connection.protocol]?.name].filter(Boolean).join(' · ');
-    const error = status.error ?? status.storageError;
+    const way = status.way ? t(`remote:ways.${status.way}`) : PROTOCOLS[connection.protocol]?.name;
+    const kind = [t(`modes.${connection.mode}`), way].filter(Boolean).join(' · ');
+    const error = status.error ? (status.warning ?? status.error) : status.storageError;
 
     return (
         <View>
@@ -59,6 +65,8 @@ export default function ConnectionCard({ connection, onOpen, onShowActions }) {
                         {errorText(error)}
                     </AppText>
                 )}
+                {status.way && <GatewayNotes status={status} />}
+                <AlarmCount connectionId={connection.id} />
                 <OwedReleasesBanner connectionId={connection.id} />
             </Pressable>
             {/* Beside the card, not in it: a screen reader cannot reach a button inside a button. */}

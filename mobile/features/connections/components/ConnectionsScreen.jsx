@@ -12,6 +12,8 @@ import Page from '../../../components/Page';
 import PageHeader from '../../../components/PageHeader';
 import Sheet from '../../../components/Sheet';
 import useRuntime from '../../../hooks/useRuntime';
+import GatewayOffers from '../../remote/components/GatewayOffers';
+import useUnaddedGateways from '../../remote/hooks/useUnaddedGateways';
 import useConnections from '../hooks/useConnections';
 import ConnectionActions from './ConnectionActions';
 import ConnectionCard from './ConnectionCard';
@@ -32,7 +34,9 @@ export default function ConnectionsScreen() {
     const columns = Math.max(1, Math.floor(useWindowDimensions().width / WIDTH_PER_COLUMN));
     const [isAdding, setIsAdding] = useState(false);
     const [selected, setSelected] = useState(null);
+    const gateways = useUnaddedGateways();
     const total = connections.length;
+    const isEmpty = total === 0 && gateways.length === 0;
 
     function handleOpen({ id, projectId }) {
         router.navigate(projectId ? `/runner/${id}` : `/project-import?connectionId=${id}`);
@@ -48,7 +52,7 @@ export default function ConnectionsScreen() {
             caption={total > 0 ? t('list.online', { online, total }) : t('common:appName')}
             title={t('common:tabs.connections')}
         >
-            {total > 0 && (
+            {!isEmpty && (
                 <IconButton icon={Plus} label={t('add')} variant="primary" onPress={() => setIsAdding(true)} />
             )}
         </PageHeader>
@@ -56,7 +60,7 @@ export default function ConnectionsScreen() {
 
     return (
         <Page header={header} isWide>
-            {total === 0 && (
+            {isEmpty && (
                 <EmptyState
                     icon={Cable}
                     title={t('list.emptyTitle')}
@@ -76,6 +80,7 @@ export default function ConnectionsScreen() {
                     </View>
                 ))}
             </View>
+            {gateways.length > 0 && <GatewayOffers gateways={gateways} />}
             <Sheet visible={isAdding} title={t('add')} onClose={() => setIsAdding(false)}>
                 <ModeChoices onChosen={() => setIsAdding(false)} />
             </Sheet>

@@ -5,33 +5,32 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconWell from '../../../components/IconWell';
 import { COLORS } from '../../../constants/colors';
+import useAccount from '../../account/hooks/useAccount';
 import { MODE_ICONS } from '../utils/modeIcons';
 
-const CHOICES = [
-    { mode: 'remote', href: '/sign-in' },
-    { mode: 'direct', href: '/connection-editor?mode=direct' },
-];
+const MODES = ['remote', 'direct'];
 
 /** The two ways to add a connection. `onChosen` comes just before the chosen one opens. */
 export default function ModeChoices({ onChosen }) {
     const { t } = useTranslation('connections');
     const router = useRouter();
+    const { session } = useAccount();
 
-    function handleChoose(href) {
+    function handleChoose(mode) {
         onChosen?.();
-        router.navigate(href);
+        router.navigate(mode === 'remote' && !session ? '/sign-in' : `/connection-editor?mode=${mode}`);
     }
 
     return (
         <View style={styles.choices}>
-            {CHOICES.map(({ mode, href }) => (
+            {MODES.map((mode) => (
                 <Pressable
                     key={mode}
                     role="button"
                     aria-label={t(`choices.${mode}.title`)}
                     accessibilityHint={t(`choices.${mode}.hint`)}
                     style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
-                    onPress={() => handleChoose(href)}
+                    onPress={() => handleChoose(mode)}
                 >
                     <IconWell icon={MODE_ICONS[mode]} size={48} />
                     <View style={styles.text}>

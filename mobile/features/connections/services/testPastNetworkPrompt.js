@@ -1,7 +1,8 @@
 import { wait } from '@lineside/core/clock.js';
 import { AppState } from 'react-native';
 
-const UNREACHED = ['connectFailed', 'connectTimeout'];
+// The relay is tried only after a gateway's host has failed.
+const UNREACHED = ['connectFailed', 'connectTimeout', 'gatewayUnreachable', 'relayNeedsPro'];
 // The connect can fail a moment before the prompt appears.
 const PROMPT_DELAY_MS = 500;
 

@@ -2,7 +2,7 @@ import { LinesideError } from '@lineside/core/errors.js';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRouter } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
@@ -13,7 +13,9 @@ import SubPageHeader from '../../../components/SubPageHeader';
 import useAction from '../../../hooks/useAction';
 import useErrorText from '../../../hooks/useErrorText';
 import useRuntime from '../../../hooks/useRuntime';
+import useAccount from '../../account/hooks/useAccount';
 import useProject from '../../connections/hooks/useProject';
+import GatewayProblem from '../../remote/components/GatewayProblem';
 import { PROJECT_SOURCES } from '../services/projectSources';
 import ProjectOffer from './ProjectOffer';
 import ProjectSummary from './ProjectSummary';
@@ -27,6 +29,8 @@ export default function ProjectImport({ connection }) {
     const runtime = useRuntime();
     const installed = useProject(connection.id);
     const [offer, setOffer] = useState(null);
+    const [percent, setPercent] = useState(null);
+    const { session } = useAccount();
     const sourceText = (key) => t(`sources.${connection.mode}.${key}`);
 
     function handleOpen() {
@@ -35,14 +39,24 @@ export default function ProjectImport({ connection }) {
 
     const loading = useAction(async () => {
         try {
-            const loaded = await PROJECT_SOURCES[connection.mode](connection, runtime);
+            const loaded = await PROJECT_SOURCES[connection.mode](connection, runtime, (share) =>
+                setPercent(Math.round(share * 100)),
+            );
             setOffer(loaded ?? offer);
         } catch (error) {
             // Install must not stay on offer for the file before the one that failed.
             setOffer(null);
             throw error;
+        } finally {
+            setPercent(null);
         }
     });
+
+    // A gateway has one project, so there is nothing to choose. It is fetched at once, and again after a sign-in.
+    const fetchUnasked = useEffectEvent(() => connection.mode === 'remote' && loading.run());
+    useEffect(() => {
+        fetchUnasked();
+    }, [session]);
 
     const installing = useAction(async () => {
         await runtime.connections.installProject(connection.id, offer.project);
@@ -51,6 +65,8 @@ export default function ProjectImport({ connection }) {
         handleOpen();
     });
 
+    const isUpToDate = connection.mode === 'remote' && installed && offer?.project?.checksum === installed.checksum;
+
     const footer = (
         <>
             {installing.error && (
@@ -58,13 +74,13 @@ export default function ProjectImport({ connection }) {
             )}
             <Columns>
                 <Button
-                    label={sourceText('load')}
+                    label={percent === null ? sourceText('load') : t('progress', { percent })}
                     variant={offer?.project || installed ? 'secondary' : 'primary'}
                     isBusy={loading.isBusy}
                     disabled={installing.isBusy}
                     onPress={loading.run}
                 />
-                {offer?.project ? (
+                {offer?.project && !isUpToDate ? (
                     <Button
                         label={t('install')}
                         isBusy={installing.isBusy}
@@ -80,16 +96,13 @@ export default function ProjectImport({ connection }) {
 
     return (
         <Page header={<SubPageHeader title={t('title')} caption={connection.name} />} footer={footer}>
-            {loading.error && (
-                <Banner
-                    tone="error"
-                    title={sourceText('failed')}
-                    message={
-                        loading.error instanceof LinesideError ? errorText(loading.error) : sourceText('failedHint')
-                    }
-                />
+            {loading.error instanceof LinesideError ? (
+                <GatewayProblem error={loading.error} plainTitle={sourceText('failed')} />
+            ) : (
+                loading.error && <Banner tone="error" title={sourceText('failed')} message={sourceText('failedHint')} />
             )}
-            {offer && <ProjectOffer offer={offer} installed={installed} connection={connection} />}
+            {isUpToDate && <Banner tone="good" message={t('sources.remote.upToDate')} />}
+            {offer && !isUpToDate && <ProjectOffer offer={offer} installed={installed} connection={connection} />}
             {installed && (
                 <ProjectSummary
                     title={t('installed')}

@@ -11,8 +11,10 @@ function changeOf(installed, project) {
 }
 
 /** What a source brought: a project and what installing it would replace, or why it cannot be installed. */
-export default function ProjectOffer({ offer: { origin, project, problems }, installed, connection }) {
+export default function ProjectOffer({ offer, installed, connection }) {
     const { t } = useTranslation('projects');
+    const { project, problems } = offer;
+    const origin = offer.origin ?? t('sources.remote.origin');
     if (!project) {
         return (
             <>

@@ -1,5 +1,6 @@
 import { directProblems } from '@lineside/core/project/directProject.js';
 import { fileSizeProblems, readProjectFile } from '@lineside/core/project/projectFile.js';
+import { fetchGatewayProject } from '../../remote/services/fetchGatewayProject';
 
 async function checkFile(file, protocol, crypto) {
     const oversized = fileSizeProblems(file.sizeBytes);
@@ -18,6 +19,7 @@ async function pickProjectFile(connection, { services }) {
 
 /**
  * Where each mode gets its project. A source resolves with the offer `{ origin, project, problems }`, whose `project`
- * is null if it cannot be installed, or with null if the person cancelled. Its wording is under `sources`.
+ * is null if it cannot be installed, or with null if the person cancelled. It may call its third argument with the
+ * share that has arrived. Its wording is under `sources`.
  */
-export const PROJECT_SOURCES = { direct: pickProjectFile };
+export const PROJECT_SOURCES = { direct: pickProjectFile, remote: fetchGatewayProject };

@@ -8,7 +8,9 @@ import Banner from '../../../components/Banner';
 import { COLORS, faded } from '../../../constants/colors';
 import useErrorText from '../../../hooks/useErrorText';
 import { FONTS } from '../../../utils/textPresets';
+import useConnection from '../../connections/hooks/useConnection';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
+import GatewayBanners from '../../remote/components/GatewayBanners';
 import useReconnect from '../hooks/useReconnect';
 import RetryCountdown from './RetryCountdown';
 
@@ -37,6 +39,8 @@ export default function LinkBanners({ connectionId, onShowStatus }) {
     const { state, error, retryAt, owedReleases, storageError, readOnlyReason } = useLinkStatus(connectionId);
     const reconnect = useReconnect(connectionId);
     const action = { actionLabel: reconnect.label, onAction: reconnect.run };
+    const errorAction = !reconnect.isRetrying && action;
+    const isRemote = useConnection(connectionId)?.mode === 'remote';
     return (
         <>
             {owedReleases.length > 0 && (
@@ -48,13 +52,11 @@ export default function LinkBanners({ connectionId, onShowStatus }) {
                 />
             )}
             {state === 'connecting' && error && <LostStrip retryAt={retryAt} onPress={onShowStatus} />}
-            {state === 'error' && (
-                <Banner
-                    tone="error"
-                    message={errorText(error)}
-                    style={styles.banner}
-                    {...(!reconnect.isRetrying && action)}
-                />
+            {isRemote && (
+                <GatewayBanners connectionId={connectionId} reconnectAction={errorAction} style={styles.banner} />
+            )}
+            {state === 'error' && !isRemote && (
+                <Banner tone="error" message={errorText(error)} style={styles.banner} {...errorAction} />
             )}
             {state === 'offline' && (
                 <Banner icon={Unplug} message={t('status.offline')} style={styles.banner} {...action} />
@@ -67,7 +69,9 @@ export default function LinkBanners({ connectionId, onShowStatus }) {
                     style={styles.banner}
                 />
             )}
-            {readOnlyReason && <Banner icon={Lock} message={errorText(readOnlyReason)} style={styles.banner} />}
+            {readOnlyReason && readOnlyReason.code !== 'projectChanged' && (
+                <Banner icon={Lock} message={errorText(readOnlyReason)} style={styles.banner} />
+            )}
         </>
     );
 }

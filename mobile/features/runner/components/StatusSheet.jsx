@@ -8,6 +8,7 @@ import { COLORS } from '../../../constants/colors';
 import useErrorText from '../../../hooks/useErrorText';
 import StatusBadge from '../../connections/components/StatusBadge';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
+import GatewayFacts from '../../remote/components/GatewayFacts';
 import useReconnect from '../hooks/useReconnect';
 import FactRow from './FactRow';
 import RetryCountdown from './RetryCountdown';
@@ -38,6 +39,7 @@ export default function StatusSheet({ connection, project, onClose }) {
                 )}
                 <FactRow label={t('facts.pollInterval')} value={t('duration.milliseconds', { amount: pollMs })} />
                 <FactRow label={t('facts.project')} value={`${project.name} ${project.version}`} />
+                {connection.mode === 'remote' && <GatewayFacts connection={connection} />}
             </View>
             {!isOnline && <Button label={reconnect.label} onPress={reconnect.run} />}
         </Sheet>

@@ -16,7 +16,15 @@ import useErrorText from '../../../../hooks/useErrorText';
  * What the editor has in every mode, inside a `FormProvider`: the name, Test, Save, and the way on to Project Import
  * once `savedId` is set. `test` and `save` come from `useAction`, and `testResult` is `{ roundTripMs, error }` or null.
  */
-export default function EditorPage({ isNew, test, testResult, save, savedId, children }) {
+export default function EditorPage({
+    isNew,
+    test,
+    testResult,
+    renderOutcome = (outcome) => <TestOutcome {...outcome} />,
+    save,
+    savedId,
+    children,
+}) {
     const { t } = useTranslation('connections');
     const errorText = useErrorText();
     const { isDirty, isLoading } = useFormState();
@@ -25,7 +33,7 @@ export default function EditorPage({ isNew, test, testResult, save, savedId, chi
     const footer = (
         <>
             {save.error && <Banner tone="error" title={t('editor.saveFailed')} message={errorText(save.error)} />}
-            {outcome && <TestOutcome {...outcome} />}
+            {outcome && renderOutcome(outcome)}
             <Columns>
                 <Button
                     label={t(test.isBusy ? 'editor.testing' : 'editor.test')}
