@@ -66,7 +66,7 @@ function Tab({ name, options, isSelected, isRail, onPress }) {
         >
             <View>
                 <Icon size={24} color={color} />
-                <CountBadge count={options.tabBarBadge} style={styles.badge} />
+                <CountBadge count={options.tabBarBadge} style={[styles.badge, options.tabBarBadgeStyle]} />
             </View>
             <AppText color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
                 {label}

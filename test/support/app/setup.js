@@ -1,6 +1,6 @@
 // Runs before every test file of the app. It stands in for native code, and for what Metro would provide.
 import { configure } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { system as mockSystem } from './system.js';
 
@@ -9,6 +9,7 @@ configure({ asyncUtilTimeout: 15000 });
 
 AppState.addEventListener = (name, listener) => mockSystem.subscribe(`appState.${name}`, listener);
 Object.defineProperty(AppState, 'currentState', { configurable: true, get: () => mockSystem.appState });
+BackHandler.addEventListener = (name, listener) => mockSystem.subscribe(name, listener);
 
 jest.mock('@lineside/mobile/routes', () => ({ ROUTES: require('./routeContext.js').routeContext() }));
 
@@ -27,6 +28,29 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+jest.mock('expo-audio', () => ({
+    setAudioModeAsync: jest.fn(),
+    createAudioPlayer: () => ({
+        seekTo: jest.fn(),
+        play: () => Object.assign(mockSystem.speaker, { isOn: true, plays: mockSystem.speaker.plays + 1 }),
+        pause: () => Object.assign(mockSystem.speaker, { isOn: false }),
+        release: jest.fn(),
+    }),
+}));
+
+jest.mock('expo-keep-awake', () => {
+    const { useEffect } = require('react');
+    function useKeepAwake() {
+        useEffect(() => {
+            mockSystem.isKeptAwake = true;
+            return () => {
+                mockSystem.isKeptAwake = false;
+            };
+        }, []);
+    }
+    return { useKeepAwake };
+});
 
 jest.mock('expo-network', () => ({
     addNetworkStateListener: (listener) => mockSystem.subscribe('network', listener),

@@ -16,6 +16,7 @@ function withTagValues(tagValues, changed) {
  * values, so that a poll wakes nothing but the elements that show them.
  *
  * Events, from every link: `status` (status, connectionId) and `alarms` (the stored events, connectionId).
+ * `forgotten` (connectionId) comes once a connection is deleted.
  */
 export class LinkManager extends EventEmitter {
     store = createStore(() => ({}));
@@ -69,6 +70,7 @@ export class LinkManager extends EventEmitter {
 
     forget(connectionId) {
         this.store.setState(({ [connectionId]: forgotten, ...others }) => others, true);
+        this.emit('forgotten', connectionId);
     }
 
     /** Connects afresh a link that is offline, or that waits for a person. */
@@ -88,6 +90,11 @@ export class LinkManager extends EventEmitter {
         }
     }
 
+    /** Lets go of every held button. */
+    releaseAll() {
+        return Promise.all([...this.#running.values()].map((link) => link.releaseAll()));
+    }
+
     async stop() {
         this.#subscriptions.forEach((subscription) => subscription.remove());
         await Promise.all([...this.#running.keys()].map((connectionId) => this.close(connectionId)));
@@ -95,7 +102,7 @@ export class LinkManager extends EventEmitter {
 
     #handleAppState(appState) {
         if (appState === 'inactive') {
-            this.#running.forEach((link) => link.releaseAll());
+            this.releaseAll();
         } else if (appState === 'background') {
             this.#isInBackground = true;
             this.#running.forEach((link) => link.stop());

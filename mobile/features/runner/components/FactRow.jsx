@@ -4,7 +4,7 @@ import { COLORS } from '../../../constants/colors';
 
 export default function FactRow({ label, value, isMono = false }) {
     return (
-        <View accessible style={styles.row}>
+        <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
             <AppText color={COLORS.secondary}>{label}</AppText>
             <AppText preset={isMono ? 'mono' : 'body'} style={styles.value}>
                 {value}

@@ -1,0 +1,5 @@
+import AllAlarmsScreen from '../../features/alarms/components/AllAlarmsScreen';
+
+export default function AlarmsRoute() {
+    return <AllAlarmsScreen />;
+}
