@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import StartFailure from './components/StartFailure';
 import { COLORS } from './constants/colors';
 import { FONT_FILES } from './constants/fontFiles';
+import KeepAwake from './features/settings/components/KeepAwake';
 import useOrientationRule from './hooks/useOrientationRule';
 import { RuntimeContext } from './hooks/useRuntime';
 import useStartedRuntime from './hooks/useStartedRuntime';
@@ -36,7 +37,12 @@ export default function App({ services }) {
         <GestureHandlerRootView style={styles.root}>
             <StatusBar style="light" />
             {isReady && error && <StartFailure onRetry={retry} />}
-            {isReady && runtime && <RuntimeContext value={runtime}>{ROUTER}</RuntimeContext>}
+            {isReady && runtime && (
+                <RuntimeContext value={runtime}>
+                    <KeepAwake />
+                    {ROUTER}
+                </RuntimeContext>
+            )}
         </GestureHandlerRootView>
     );
 }

@@ -3,6 +3,7 @@ import account from './account.json';
 import alarms from './alarms.json';
 import common from './common.json';
 import connections from './connections.json';
+import crash from './crash.json';
 import kiosk from './kiosk.json';
 import projects from './projects.json';
 import push from './push.json';
@@ -15,6 +16,7 @@ export default {
     alarms,
     common,
     connections,
+    crash,
     kiosk,
     projects,
     push,

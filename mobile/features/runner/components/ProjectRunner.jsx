@@ -8,6 +8,8 @@ import EmptyState from '../../../components/EmptyState';
 import { COLORS } from '../../../constants/colors';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
 import useMarkLastUsed from '../../connections/hooks/useMarkLastUsed';
+import UnlockSheet from '../../kiosk/components/UnlockSheet';
+import useKioskExit from '../../kiosk/hooks/useKioskExit';
 import useOperating from '../hooks/useOperating';
 import useScreenView from '../hooks/useScreenView';
 import { indexProject } from '../utils/indexProject';
@@ -32,6 +34,7 @@ export default function ProjectRunner({ connection, link, onBack }) {
     const [screenId, setScreenId] = useState(project.startScreenId);
     const screen = index.screens.get(screenId);
     const view = useScreenView(screen);
+    const exit = useKioskExit(connection.id, onBack);
 
     const handleOpenScreen = useCallback((id) => {
         selectionAsync();
@@ -86,12 +89,13 @@ export default function ProjectRunner({ connection, link, onBack }) {
                 isList={view.isList}
                 onSwitchView={view.switchView}
                 onShowStatus={handleShowStatus}
-                onBack={onBack}
+                onBack={exit.leave}
             />
             <View testID="runner-space" style={styles.space} onLayout={view.handleLayout}>
                 <LinkBanners connectionId={connection.id} onShowStatus={handleShowStatus} />
                 {renderScreen()}
             </View>
+            {exit.isAskingPin && <UnlockSheet onClose={exit.stay} />}
             {sheet?.kind === 'status' && <StatusSheet connection={connection} project={project} onClose={closeSheet} />}
             {sheet?.kind === 'screens' && <ScreenSheet {...screenChoice} onClose={closeSheet} />}
             {sheet?.kind === 'value' && (

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import List from 'lucide-react-native/icons/list';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -9,6 +10,7 @@ import { COLORS } from '../../../constants/colors';
 import { TOUCH_TARGET } from '../../../constants/layout';
 import StatusBadge from '../../connections/components/StatusBadge';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
+import useIsLocked from '../../kiosk/hooks/useIsLocked';
 import AlarmBell from './AlarmBell';
 
 const ONE_ROW_NEEDS_WIDTH = 900;
@@ -30,6 +32,7 @@ export default function TopBar({
 }) {
     const { t } = useTranslation('runner');
     const { state } = useLinkStatus(connectionId);
+    const isLocked = useIsLocked();
     const isOneRow = useWindowDimensions().width >= ONE_ROW_NEEDS_WIDTH;
     const viewSwitch = (
         <IconButton
@@ -41,7 +44,11 @@ export default function TopBar({
     return (
         <View style={styles.bar}>
             <View style={styles.row}>
-                <IconButton icon={ChevronLeft} label={t('common:back')} onPress={onBack} />
+                <IconButton
+                    icon={isLocked ? LockKeyhole : ChevronLeft}
+                    label={t(isLocked ? 'kiosk:unlockPanel' : 'common:back')}
+                    onPress={onBack}
+                />
                 <View style={styles.names}>
                     <AppText preset="caption" color={COLORS.secondary} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                         {projectName}
