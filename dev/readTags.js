@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { LIMITS } from '@lineside/core/project/schema.js';
-import { ENCODINGS } from '@lineside/designer/features/tag-import/files/encodings.js';
+import { ENCODINGS, usualEncodingOf } from '@lineside/designer/features/tag-import/files/encodings.js';
 import { openTagFile } from '@lineside/designer/features/tag-import/files/openTagFile.js';
 import { MAP_FIELDS } from '@lineside/designer/features/tag-import/formats/modbus/mapColumns.js';
 import { FileRefusal } from '@lineside/designer/features/tag-import/reading/errors.js';
@@ -120,7 +120,9 @@ async function main() {
         throw new OptionsError(`--encoding is one of: ${Object.keys(ENCODINGS).join(', ')}.`);
     }
     const answers = answersOf(values);
-    const list = readTagList(await openTagFile(await readBytes(positionals[0]), values.encoding), answers);
+    const [fileName] = positionals;
+    const file = await openTagFile(await readBytes(fileName), values.encoding ?? usualEncodingOf(fileName));
+    const list = readTagList(file, answers);
     if (list.isWaiting) {
         const open = list.questions.filter(({ isOpen }) => isOpen).map(describeQuestion);
         throw new OptionsError(

@@ -6,7 +6,7 @@ import { ENCODINGS } from '../files/encodings.js';
 
 const ENCODING_CHOICES = choicesOf(ENCODINGS);
 
-/** Offered for a file in a code page, which does not say which one it is in. */
+/** Offered for a text file, which does not say what it is in. */
 export default function EncodingField({ tagList: { file, list, chooseEncoding } }) {
     if (!(file.encoding in ENCODINGS)) {
         return null;

@@ -1,7 +1,8 @@
 export const WESTERN_CODE_PAGE = 'windows-1252';
 
-/** The Windows code pages that a person can choose. Unicode is told from the bytes. */
+/** What a person can choose. A byte-order mark overrules the choice. */
 export const ENCODINGS = {
+    'utf-8': 'Unicode',
     [WESTERN_CODE_PAGE]: 'Western European',
     'windows-1250': 'Central European',
     'windows-1251': 'Cyrillic',
@@ -13,3 +14,8 @@ export const ENCODINGS = {
     shift_jis: 'Japanese',
     'euc-kr': 'Korean',
 };
+
+/** TIA Portal writes an SDF file in the PC's code page. */
+export function usualEncodingOf(fileName) {
+    return /\.sdf$/i.test(fileName) ? WESTERN_CODE_PAGE : 'utf-8';
+}

@@ -15,7 +15,7 @@ function startsWith(bytes, signature) {
  * A sheet is `{ name, rows, separator }`, and a row `{ line, cells }`. A cell is trimmed text, or a workbook's number.
  * Empty rows and sheets are left out.
  */
-export async function openTagFile(bytes, chosenEncoding) {
+export async function openTagFile(bytes, encoding = 'utf-8') {
     checkFileSize(bytes.length);
     if (startsWith(bytes, OLD_OFFICE_SIGNATURE)) {
         throw new FileRefusal(
@@ -26,10 +26,12 @@ export async function openTagFile(bytes, chosenEncoding) {
         return { sheets: (await workbookSheets(bytes)).filter(({ rows }) => rows.length > 0) };
     }
     // The encodings' tables are large, so they load on first use.
-    const { decodeText } = await import('./decodeText.js');
-    const { text, encoding } = decodeText(bytes, chosenEncoding);
+    const { legacyHookDecode } = await import('@exodus/bytes/encoding.js');
+    const text = legacyHookDecode(bytes, encoding);
     if (text.includes('\0')) {
-        throw new FileRefusal('This is neither text nor a workbook. Export the tags as .xlsx, CSV, SDF or L5X.');
+        throw new FileRefusal(
+            'This is neither text nor a workbook. Export the tags as .xlsx, SDF, L5X, or CSV in UTF-8.',
+        );
     }
     const lines = text.replace(/\r\n?/g, '\n');
     if (/^\s*<[?!\w]/.test(lines)) {

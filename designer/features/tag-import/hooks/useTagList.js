@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
+import { usualEncodingOf } from '../files/encodings.js';
 import { openTagFile } from '../files/openTagFile.js';
 import { FileRefusal } from '../reading/errors.js';
 import { checkFileSize } from '../reading/limits.js';
 import { readTagList } from '../reading/readTagList.js';
 
-async function openPicked(picked, encoding) {
+async function openPicked(picked, encoding = usualEncodingOf(picked.name)) {
     checkFileSize(picked.size);
     return openTagFile(new Uint8Array(await picked.arrayBuffer()), encoding);
 }

@@ -6,7 +6,7 @@ import { RowRefusal } from './errors.js';
 
 // What the wrong encoding leaves: marks for bytes with no meaning, UTF-8 read as a code page, or a Cyrillic or Greek
 // word read as Western accents.
-const MANGLED = /[\ufffd\u0080-\u009f]|[ÂÃ][\u00a0-¿]|[À-ÿ]{5}/;
+const MANGLED = /[\ufffd\u0080-\u009f]|[ÂÃ][\u00a0-¿Œ-™]|[À-ÿ]{5}/;
 
 export const fieldsSchema = tagSchema.omit({ id: true, deviceId: true });
 export const TAG_FIELDS = Object.keys(fieldsSchema.shape);

@@ -62,7 +62,7 @@ describe('PLC tags', () => {
 
 describe('SDF', () => {
     test('the first line is a tag, and accents in a Windows code page survive', async () => {
-        expect((await read(fixture('tia.sdf'))).tags).toMatchObject([
+        expect((await read(fixture('tia.sdf'), {}, 'windows-1252')).tags).toMatchObject([
             { name: 'Tür offen', address: 'E0.0', writable: false },
             { name: 'Drehzahl Rührer', address: 'MW12', writable: true },
             { name: 'Störung', address: 'A4.1', writable: false },
@@ -70,7 +70,7 @@ describe('SDF', () => {
     });
 
     test('a constant is skipped', async () => {
-        expect((await read(fixture('tia.sdf'))).reason.Höchstdrehzahl).toMatch(/constant/);
+        expect((await read(fixture('tia.sdf'), {}, 'windows-1252')).reason.Höchstdrehzahl).toMatch(/constant/);
     });
 });
 
