@@ -1,5 +1,6 @@
 import { Children } from './run/Children.js';
 import { DevError } from './run/DevError.js';
+import { onStopRequest } from './run/onStopRequest.js';
 import { readOptions, USAGE } from './run/options.js';
 import { startEverything } from './run/startEverything.js';
 import { summaryOf } from './run/summary.js';
@@ -27,7 +28,7 @@ function showTrouble(line) {
     }
 }
 
-['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => exit(0)));
+onStopRequest(() => exit(0));
 process.on('uncaughtException', fail);
 
 const options = readOptions(process.argv.slice(2), process.env);

@@ -5,6 +5,8 @@ const CONNECT_TIMEOUT_MS = 5000;
 // Every PostgreSQL has this one, for tools that must connect before their own exists.
 const MAINTENANCE_DATABASE = 'postgres';
 const EXAMPLE_URL = 'postgres://USER:PASSWORD@127.0.0.1:5432/postgres';
+// The server creates a schema for its queue.
+const TRY_RIGHTS = 'BEGIN; CREATE SCHEMA trial; ROLLBACK';
 
 // PostgreSQL manual, appendix A.
 const NO_SUCH_DATABASE = '3D000';
@@ -23,8 +25,8 @@ function urlOf(postgresUrl, name) {
 function explain({ code, message }, { host, port, user }, name) {
     if (code === NO_PRIVILEGE) {
         return [
-            `PostgreSQL does not let the user "${user}" do that: ${message}.`,
-            `Set DATABASE_URL to a user who may create databases, or have one run: createdb --owner ${user} ${name}`,
+            `The PostgreSQL user "${user}" lacks a right: ${message}.`,
+            `Set DATABASE_URL to a user who has it, or have the database made for this one: createdb --owner ${user} ${name}`,
         ];
     }
     // With no password to give, the client gives up by itself, and its error has no code.
@@ -59,7 +61,7 @@ async function run({ postgresUrl, name }, { inDatabase, sql }) {
  */
 export async function ensureDatabase(database) {
     try {
-        await run(database, { inDatabase: database.name, sql: 'SELECT 1' });
+        await run(database, { inDatabase: database.name, sql: TRY_RIGHTS });
     } catch (error) {
         if (error.cause?.code !== NO_SUCH_DATABASE) {
             throw error;

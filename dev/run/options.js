@@ -10,7 +10,7 @@ export const USAGE = `Usage: npm run dev -- [options]
 
   --lan             Let phones on this computer's network in
   --no-demo         Leave the demo out of a new installation of the app
-  --reset           Delete the state folder and the development database first
+  --reset           Start over, with a new gateway, database and keys
   --port-offset N   Add N to every port, and keep a separate state and database
   --help            Show this`;
 

@@ -12,7 +12,7 @@ export const EVERY_ADDRESS = '0.0.0.0';
 export const RELAY_PORT_COUNT = 2;
 
 const LISTENERS = {
-    metro: [8081, 'Metro for a development build'],
+    metro: [8081, "a development build's Metro"],
     preview: [8082, 'the preview'],
     designer: [8083, 'the designer'],
     server: [8084, 'the server'],

@@ -11,6 +11,10 @@ import { startPhoneMetro, startWebMetro } from './startMetro.js';
 import { startPhoneProxy } from './startPhoneProxy.js';
 import { startRemoteMode } from './startRemoteMode.js';
 
+function deleteKeysAndData({ gateway, opcuaIdentity }) {
+    return Promise.all([gateway, opcuaIdentity].map((folder) => rm(folder, { recursive: true, force: true })));
+}
+
 /** Gives `{ url }`, or the `{ problem }` that keeps remote mode off. */
 async function prepareDatabase({ database, wantsReset }) {
     try {
@@ -56,7 +60,7 @@ function startBundlers({ ports, isOnLan, wantsDemo }, children, plant) {
 export async function startEverything(options, children) {
     await checkPorts(options.ports);
     if (options.wantsReset) {
-        await Promise.all(Object.values(options.folders).map((folder) => rm(folder, { recursive: true, force: true })));
+        await deleteKeysAndData(options.folders);
     }
     const database = await prepareDatabase(options);
     const plant = await startDemoPlant(options);

@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { styleText } from 'node:util';
 import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
+import { formatFingerprint } from '@lineside/core/remote/fingerprint.js';
 import { BRIDGE_PORT } from '../bridge/constants.js';
 import { MEMBERS, OWNER, PASSWORD } from '../logins.js';
 import { ROOT } from './options.js';
@@ -41,6 +42,13 @@ function previewLink(ports, route) {
     return link.href;
 }
 
+/** With --lan the QR code names a network address, which the preview's bridge would not dial. */
+function editorRoute(appLink) {
+    const { searchParams } = new URL(appLink);
+    searchParams.set('host', LOOPBACK);
+    return `/connection-editor?${searchParams}`;
+}
+
 function appSection(ports) {
     return section('Open in Chromium (a first visit waits for its bundle)', [
         row('The app', previewLink(ports, '/')),
@@ -58,7 +66,7 @@ function plantSection(plant, hosts) {
     });
     return section(`The simulated pump station, at ${hosts.join(' and ')}`, [
         ...rows,
-        row('OPC UA thumbprint', plant.opcuaThumbprint),
+        row('OPC UA thumbprint', formatFingerprint(plant.opcuaThumbprint)),
     ]);
 }
 
@@ -68,7 +76,7 @@ function remoteSection({ serverUrl, managerLink, appLink }, ports) {
         row('Logins', [...MEMBERS, OWNER].map(({ email }) => email).join('  ')),
         row('Password', PASSWORD),
         row('Gateway Manager', managerLink),
-        row('Add it to the app', previewLink(ports, appLink.replace('lineside://', '/'))),
+        row('Add it to the app', previewLink(ports, editorRoute(appLink))),
     ]);
 }
 
