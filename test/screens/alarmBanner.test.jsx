@@ -119,6 +119,26 @@ describe('a critical alarm', () => {
         await waitFor(() => expect(system.speaker.isOn).toBe(false));
     });
 
+    test('falls silent when it is opened', async () => {
+        await soundTooHot({ path: '/alarm-list/skid' });
+
+        await tap(/Too hot. Active/);
+
+        await waitFor(() => expect(system.speaker.isOn).toBe(false));
+    });
+
+    test('sounds when it returns later, although its page was left open', async () => {
+        const { clock, passUntil, setValues } = await soundTooHot();
+        await tap(/^Critical alarm/);
+        await setValues({ [TEMPERATURE]: 25 });
+        const aMinuteLater = clock.now() + 60000;
+        await passUntil(() => expect(clock.now()).toBeGreaterThan(aMinuteLater), 500);
+
+        await setValues({ [TEMPERATURE]: 85 });
+
+        expect(system.speaker.isOn).toBe(true);
+    });
+
     test('sounds although another was silenced', async () => {
         const { setValues } = await soundTooHot();
         await tap('Silence');

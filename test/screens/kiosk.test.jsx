@@ -88,6 +88,15 @@ describe('a locked Runner', () => {
         await expectLockedOnSkid();
     });
 
+    test('is where Back leads from an alarm that started the app', async () => {
+        const { setValues } = await openWithPin({ alarmEvents: [storedAlarm('old')], path: '/alarm/skid/old' });
+
+        await tap('Back');
+        await setValues({});
+
+        await expectLockedOnSkid();
+    });
+
     test('is not left with a wrong PIN', async () => {
         await openWithPin();
         await tap('Unlock the panel');

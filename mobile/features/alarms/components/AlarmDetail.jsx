@@ -1,4 +1,5 @@
 import { isUnacknowledged } from '@lineside/core/alarms/alarmStates.js';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -6,6 +7,7 @@ import Card from '../../../components/Card';
 import Page from '../../../components/Page';
 import Panes from '../../../components/Panes';
 import { COLORS, SEVERITY_COLORS } from '../../../constants/colors';
+import useRuntime from '../../../hooks/useRuntime';
 import useAlarms from '../hooks/useAlarms';
 import { alarmAdvice, alarmText, isAboutDevice } from '../utils/alarmWords';
 import AlarmActions from './AlarmActions';
@@ -15,10 +17,25 @@ import LeadUp from './LeadUp';
 import MissingAlarm from './MissingAlarm';
 import SeverityMark from './SeverityMark';
 
+/** Opening an alarm takes it off the banner, once. If it returns while the page is left open, it is news again. */
+function useDismissOnOpen(event) {
+    const { annunciator } = useRuntime();
+    const isShown = event !== undefined;
+    const dismiss = useEffectEvent(() => annunciator.dismiss([event]));
+
+    useEffect(() => {
+        if (isShown) {
+            dismiss();
+        }
+    }, [isShown]);
+}
+
 export default function AlarmDetail({ connection, alarmId }) {
     const { t } = useTranslation('alarms');
     const event = useAlarms(connection.id).find(({ id }) => id === alarmId);
     const header = <ConnectionHeader title={t('facts.alarm')} connection={connection} />;
+
+    useDismissOnOpen(event);
 
     if (!event) {
         return (
