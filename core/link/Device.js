@@ -2,14 +2,13 @@ import { wait } from '../clock.js';
 import { readOnlyError } from '../project/binding.js';
 import { rawError } from '../project/scaling.js';
 import { createAdapter as createProtocolAdapter } from '../protocols/createAdapter.js';
-import { wireError } from '../protocols/shared/errors.js';
+import { isLinkFailure, wireError } from '../protocols/shared/errors.js';
 import { explained, linkError } from './errors.js';
 import { CONFIRMED, notConfirmed, refused } from './outcomes.js';
 import { WRITE_DEADLINE_MS } from './timing.js';
 import { stampOf } from './ValueTable.js';
 
 const READ_BACK_INTERVAL_MS = 50;
-const MAY_HAVE_BEEN_APPLIED = ['timeout', 'connectionLost', 'badReply', 'unexpected'];
 
 /** One device above its adapter: reads land in the value table, and writes are confirmed. It never retries. */
 export class Device {
@@ -110,7 +109,7 @@ export class Device {
             if (error.code === 'writeUncertain') {
                 return notConfirmed(error);
             }
-            if (!MAY_HAVE_BEEN_APPLIED.includes(error.code)) {
+            if (!isLinkFailure(error) && error.code !== 'unexpected') {
                 return refused(error);
             }
             // Left open, the socket would deliver the write whenever the network returns.

@@ -144,6 +144,19 @@ export function testAdapterContract(subject) {
         expect(fake.writes).toEqual([]);
     });
 
+    test('a write before the session is open is not sent, then or later', async () => {
+        const { fake, rig, addTag } = subject;
+        const tag = addTag(111);
+        const adapter = rig.newAdapter();
+
+        const connecting = adapter.connect();
+        await expect(adapter.write(tag, 222, rig.inTime())).rejects.toMatchObject({ code: 'writeNotSent' });
+        await connecting;
+
+        expect(await readRaws(adapter, [tag])).toEqual([111]);
+        expect(fake.writes).toEqual([]);
+    });
+
     test('check passes on a device that holds no tags', async () => {
         const adapter = await subject.rig.connectAdapter();
 

@@ -1,3 +1,4 @@
+import { WeakCache } from '../shared/WeakCache.js';
 import { parseAddress } from './address.js';
 import { stringCapacityOf } from './stringCapacity.js';
 import { decodeTypedData, foreignType, guessType, stringType, structureType } from './types.js';
@@ -13,7 +14,7 @@ export class SymbolTable {
     #builtInTypes;
     #learntTypes = new Map();
     #symbols = new Map();
-    #entries = new WeakMap();
+    #entries = new WeakCache((tag) => this.#entryOf(tag));
 
     constructor(session, builtInTypes) {
         this.#session = session;
@@ -22,10 +23,6 @@ export class SymbolTable {
 
     /** A tag's `{ symbol, location }`. */
     lookUp(tag) {
-        if (!this.#entries.has(tag)) {
-            const location = { ...parseAddress(tag), dataType: tag.dataType };
-            this.#entries.set(tag, { symbol: this.#symbolAt(location), location });
-        }
         return this.#entries.get(tag);
     }
 
@@ -47,6 +44,12 @@ export class SymbolTable {
             this.#learntTypes.set(key, capacity === null ? structureType(shape) : stringType(shape, capacity));
         }
         return this.#learntTypes.get(key);
+    }
+
+    #entryOf(tag) {
+        const { segments, index, bit } = parseAddress(tag);
+        const location = { segments, index, bit, dataType: tag.dataType };
+        return { symbol: this.#symbolAt(location), location };
     }
 
     #symbolAt(location) {

@@ -1,4 +1,5 @@
 import { badReply } from '../shared/errors.js';
+import { WeakCache } from '../shared/WeakCache.js';
 import { dataOf, decodeMultiple, encodeReadTag } from './codec.js';
 import { logixError } from './errors.js';
 import { readRest } from './fragments.js';
@@ -23,7 +24,7 @@ export class TagReader {
     #isMicro800;
     #canBatch;
     #symbols;
-    #plans = new WeakMap();
+    #plans = new WeakCache((tags) => this.#plan(tags.map((tag, position) => this.#itemOf(tag, position))));
 
     constructor({ session, clock, isMicro800 }) {
         this.#session = session;
@@ -35,7 +36,7 @@ export class TagReader {
 
     async read(tags, options) {
         const cycle = { options, startedAt: this.#clock.now(), results: new Array(tags.length), again: [] };
-        await this.#run(this.#planOf(tags), cycle);
+        await this.#run(this.#plans.get(tags), cycle);
         for (let pass = 1; pass < MAX_PASSES && cycle.again.length > 0; pass += 1) {
             await this.#run(this.#plan(cycle.again.splice(0)), cycle);
         }
@@ -57,22 +58,13 @@ export class TagReader {
         return { location, type: symbol.type };
     }
 
-    #planOf(tags) {
-        if (!this.#plans.has(tags)) {
-            this.#plans.set(
-                tags,
-                this.#plan(tags.map((tag, position) => ({ ...this.#symbols.lookUp(tag), position }))),
-            );
-        }
-        return this.#plans.get(tags);
+    #itemOf(tag, position) {
+        const { symbol, location } = this.#symbols.lookUp(tag);
+        return { symbol, location, position };
     }
 
     #plan(items) {
         return planReads(items, { messageBytes: this.#session.messageBytes, canBatch: this.#canBatch });
-    }
-
-    #forgetPlans() {
-        this.#plans = new WeakMap();
     }
 
     async #run(packets, cycle) {
@@ -105,7 +97,7 @@ export class TagReader {
         symbol.type = type;
         symbol.confirmedAt = startedAt;
         if (symbol.suspects.delete(first)) {
-            this.#forgetPlans();
+            this.#plans.clear();
         }
         return true;
     }
@@ -159,7 +151,7 @@ export class TagReader {
 
     #readAgain({ slots }, cycle) {
         slots.forEach(({ item }) => cycle.again.push(item));
-        this.#forgetPlans();
+        this.#plans.clear();
     }
 }
 

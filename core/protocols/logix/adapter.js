@@ -1,4 +1,6 @@
-import { wireError } from '../shared/errors.js';
+import { failBeforeWrite } from '../shared/errors.js';
+import { SessionHolder } from '../shared/SessionHolder.js';
+import { WeakCache } from '../shared/WeakCache.js';
 import { dataOf, decodeIdentity, encodeReadIdentity, SERVICES } from './codec.js';
 import { logixError } from './errors.js';
 import { parseRoute } from './options.js';
@@ -8,45 +10,31 @@ import { TagReader } from './TagReader.js';
 import { encodeWrite } from './values.js';
 
 const PROGRAMMABLE_CONTROLLER = 0x0e;
-const LINK_FAILURES = ['timeout', 'connectionLost', 'badReply'];
 
 /** ControlLogix, CompactLogix and Micro800 over EtherNet/IP. Its contract is in ../createAdapter.js. */
 export class LogixAdapter {
-    #device;
-    #platform;
-    #onBroken;
-    #session = null;
-    #reader = null;
+    #sessionOptions;
+    #session = new SessionHolder();
+    #readers;
 
     constructor({ device, platform, onBroken }) {
-        this.#device = device;
-        this.#platform = platform;
-        this.#onBroken = onBroken;
+        const hops = parseRoute(device.options.path);
+        const isMicro800 = hops.length === 0;
+        this.#sessionOptions = { device, platform, hops, onBroken };
+        this.#readers = new WeakCache((session) => new TagReader({ session, clock: platform.clock, isMicro800 }));
     }
 
-    async connect() {
-        this.reset();
-        const hops = parseRoute(this.#device.options.path);
-        const session = new LogixSession({ platform: this.#platform, hops, onBroken: this.#onBroken });
-        this.#session = session;
-        await session.open(this.#device);
-        if (session !== this.#session) {
-            throw wireError('connectionLost');
-        }
-        this.#reader = new TagReader({ session, clock: this.#platform.clock, isMicro800: hops.length === 0 });
+    connect() {
+        return this.#session.open(new LogixSession(this.#sessionOptions));
     }
 
     async read(tags, { urgent = false } = {}) {
-        this.#requireOpen('connectionLost');
-        return this.#reader.read(tags, { urgent });
+        return this.#readers.get(this.#session.forRead()).read(tags, { urgent });
     }
 
     async write(tag, raw, { deadline }) {
-        this.#requireOpen('writeNotSent');
-        const session = this.#session;
-        const { location, type } = await this.#reader.resolve(tag, { deadline }).catch((error) => {
-            throw LINK_FAILURES.includes(error.code) ? wireError('writeNotSent') : error;
-        });
+        const session = this.#session.forWrite();
+        const { location, type } = await this.#readers.get(session).resolve(tag, { deadline }).catch(failBeforeWrite);
         const request = encodeWrite(location, type, raw);
         // In fragments, the program could see half of the old text and half of the new.
         if (request.length > session.messageBytes) {
@@ -60,8 +48,7 @@ export class LogixAdapter {
 
     /** Any module in a chassis takes a connection, so this asks what the path has led to. */
     async check() {
-        this.#requireOpen('connectionLost');
-        const reply = await this.#session.request(encodeReadIdentity());
+        const reply = await this.#session.forRead().request(encodeReadIdentity());
         // A server that only imitates a controller may have no Identity object. It has answered all the same.
         if (isUnsupported(reply)) {
             return;
@@ -76,23 +63,10 @@ export class LogixAdapter {
     }
 
     async close() {
-        this.#takeSession()?.close();
+        this.#session.close();
     }
 
     reset() {
-        this.#takeSession()?.reset();
-    }
-
-    #requireOpen(codeOtherwise) {
-        if (!this.#reader) {
-            throw wireError(codeOtherwise);
-        }
-    }
-
-    #takeSession() {
-        const session = this.#session;
-        this.#session = null;
-        this.#reader = null;
-        return session;
+        this.#session.reset();
     }
 }

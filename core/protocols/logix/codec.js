@@ -1,6 +1,7 @@
-import { ByteReader } from '../shared/ByteReader.js';
+import { ByteReader, viewOf } from '../shared/ByteReader.js';
 import { ByteWriter } from '../shared/ByteWriter.js';
 import { badReply } from '../shared/errors.js';
+import { decodeLatin1 } from '../shared/latin1.js';
 import { LITTLE_ENDIAN } from './framing.js';
 import { IDENTITY, MESSAGE_ROUTER } from './paths.js';
 
@@ -61,10 +62,6 @@ export function encodeReadIdentity() {
     return startRequest(SERVICES.getAttributesAll, IDENTITY).toBytes();
 }
 
-export function viewOf(bytes) {
-    return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 export function dataOf({ view, start, end }) {
     return new Uint8Array(view.buffer, view.byteOffset + start, end - start);
 }
@@ -118,5 +115,5 @@ export function decodeIdentity(data) {
     reader.skip(2); // vendor
     const deviceType = reader.uint16();
     reader.skip(10); // product code, revision, status and serial number
-    return { deviceType, productName: String.fromCharCode(...reader.bytes(reader.uint8())) };
+    return { deviceType, productName: decodeLatin1(reader.bytes(reader.uint8())) };
 }

@@ -39,7 +39,6 @@ export const LOGIX_ERRORS = {
     logixTypeChanged: 'The tag’s type has changed in the controller, so nothing was written. Check it in the designer.',
     logixNoMaskedWrite: 'The device cannot write a single bit of a word, so nothing was written. Use a BOOL tag.',
     logixTextLengthInvalid: 'The length stored in this string does not fit it. Check its LEN in the controller.',
-    logixTextNotLatin: 'The controller stores one byte for each character. Use Western European characters only.',
     logixWriteTooLarge: 'This string type is too large to write in one request. Use a shorter string type.',
 };
 

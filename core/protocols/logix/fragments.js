@@ -1,6 +1,7 @@
+import { viewOf } from '../shared/ByteReader.js';
 import { ByteWriter } from '../shared/ByteWriter.js';
 import { badReply } from '../shared/errors.js';
-import { dataOf, encodeReadFragment, viewOf } from './codec.js';
+import { dataOf, encodeReadFragment } from './codec.js';
 import { encodeTagPath } from './paths.js';
 import { isCutShort, STATUS } from './statuses.js';
 import { decodeTypedData } from './types.js';

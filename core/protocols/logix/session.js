@@ -1,4 +1,5 @@
 import { wireError } from '../shared/errors.js';
+import { countRequestIds } from '../shared/requestIds.js';
 import { REQUEST_TIMEOUT_MS } from '../shared/RequestQueue.js';
 import { Wire } from '../shared/Wire.js';
 import { dataOf, decodeReply } from './codec.js';
@@ -25,22 +26,23 @@ import { openError, STATUS, statusText } from './statuses.js';
 
 // Controllers before version 20, and older Ethernet modules, take only the second.
 const CONNECTION_SIZES = [4000, 500];
-const SEQUENCE_COUNTS = 0x10000;
 // The steps of the handshake go one at a time, so they share an id.
 const HANDSHAKE = 'handshake';
 
 /** One EtherNet/IP session with one CIP connection, which carries one request at a time. It is used once. */
 export class LogixSession {
+    #device;
     #wire;
     #connection;
     #sessionHandle = null;
     #connectionId = null;
-    #sequence = 0;
+    #nextSequence = countRequestIds();
 
     /** The most that a request or a reply can hold, once the session is open. */
     messageBytes = 0;
 
-    constructor({ platform, hops, onBroken }) {
+    constructor({ device, platform, hops, onBroken }) {
+        this.#device = device;
         this.#connection = createConnection(encodeConnectionPath(hops), platform.crypto);
         this.#wire = new Wire({
             network: platform.network,
@@ -55,9 +57,9 @@ export class LogixSession {
         return this.#connectionId !== null;
     }
 
-    async open({ host, port }) {
+    async open() {
         try {
-            await this.#wire.open({ host, port });
+            await this.#wire.open(this.#device);
             const { sessionHandle } = await this.#handshake(encodeRegisterSession());
             this.#sessionHandle = sessionHandle;
             await this.#openConnection();
@@ -120,8 +122,7 @@ export class LogixSession {
     }
 
     #sendConnected(message) {
-        const sequence = (this.#sequence + 1) % SEQUENCE_COUNTS;
-        this.#sequence = sequence;
+        const sequence = this.#nextSequence();
         this.#wire.send(
             encodeConnected({
                 sessionHandle: this.#sessionHandle,

@@ -1,4 +1,5 @@
-import { encodeReadTag, viewOf } from './codec.js';
+import { viewOf } from '../shared/ByteReader.js';
+import { encodeReadTag } from './codec.js';
 import { encodeTagPath } from './paths.js';
 import { STATUS } from './statuses.js';
 import { holdsValues, LEN_BYTES, SINT } from './types.js';

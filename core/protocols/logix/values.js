@@ -1,5 +1,6 @@
 import { projectError } from '../../project/errors.js';
 import { badReply, wireError } from '../shared/errors.js';
+import { decodeLatin1, encodeLatin1 } from '../shared/latin1.js';
 import { encodeNumber, NUMBER_TYPES } from '../shared/numberTypes.js';
 import { dataOf, encodeWriteBit, encodeWriteTag } from './codec.js';
 import { logixError } from './errors.js';
@@ -9,7 +10,6 @@ import { DWORD, hasBits, isBoolElement } from './types.js';
 
 const BOOLS_PER_WORD = 32;
 const LENGTH_TYPES = { 1: 'uint8', 2: 'uint16', 4: 'uint32' };
-const MAX_CHARACTER_CODE = 0xff;
 
 function typeError({ dataType, bit }, type) {
     if (bit === null ? dataType !== type.dataType : !hasBits(type)) {
@@ -44,7 +44,7 @@ function decodeText(type, view, at, replyEnd) {
     if (length > type.capacity || start + length > replyEnd) {
         return { error: logixError('logixTextLengthInvalid') };
     }
-    return { raw: String.fromCharCode.apply(null, dataOf({ view, start, end: start + length })) };
+    return { raw: decodeLatin1(dataOf({ view, start, end: start + length })) };
 }
 
 /** A function `(view, at, replyEnd)` that gives a tag's result from the value of `type` that starts at `at`. */
@@ -68,10 +68,7 @@ export function decoderOf(type, { bit, error }) {
 }
 
 function encodeText(type, text) {
-    const characters = Array.from(text, (character) => character.codePointAt(0));
-    if (characters.some((code) => code > MAX_CHARACTER_CODE)) {
-        throw logixError('logixTextNotLatin');
-    }
+    const characters = encodeLatin1(text);
     if (characters.length > type.capacity) {
         throw projectError('textTooLong', { limit: type.capacity });
     }

@@ -77,7 +77,7 @@ describe('strings', () => {
 
     test.each([
         { cause: 'would run into its type’s padding', length: 10, text: '12345678901', code: 'textTooLong' },
-        { cause: 'has a character of two bytes', length: 82, text: '5 €', code: 'logixTextNotLatin' },
+        { cause: 'has a character of two bytes', length: 82, text: '5 €', code: 'characterUnsupported' },
         { cause: 'would take two requests', length: 600, text: 'OK', code: 'logixWriteTooLarge' },
     ])('text that $cause is refused', async ({ length, text, code }) => {
         const { fake, write } = await connect({}, { refusesLargeForwardOpen: true });

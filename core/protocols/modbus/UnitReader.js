@@ -1,3 +1,4 @@
+import { WeakCache } from '../shared/WeakCache.js';
 import { dataOfRead } from './codec.js';
 import { modbusError } from './errors.js';
 import { blockOf, planReads } from './readPlan.js';
@@ -32,7 +33,9 @@ export class UnitReader {
     #spanGaps;
     #splits = new Set();
     #missing = new Map();
-    #plans = new WeakMap();
+    #plans = new WeakCache((spans) =>
+        planReads(spans, { spanGaps: this.#spanGaps, splits: this.#splits, missing: this.#missing }),
+    );
 
     constructor({ unitId, spanGaps }) {
         this.#unitId = unitId;
@@ -42,7 +45,7 @@ export class UnitReader {
     /** Fills the spans' places in `results`. Rejects if the unit or the link fails, and then sends nothing more. */
     async read(spans, { session, results, urgent }) {
         const pass = { session, results, urgent, failure: null };
-        const { blocks, retries } = this.#planOf(spans);
+        const { blocks, retries } = this.#plans.get(spans);
         const retriedNow = retries.splice(0, MAX_RETRIES_PER_READ);
         for (const skipped of retries) {
             storeError(skipped.spans, this.#missing.get(skipped.spans[0].key), results);
@@ -54,23 +57,11 @@ export class UnitReader {
         ]);
     }
 
-    #planOf(spans) {
-        if (!this.#plans.has(spans)) {
-            const limits = { spanGaps: this.#spanGaps, splits: this.#splits, missing: this.#missing };
-            this.#plans.set(spans, planReads(spans, limits));
-        }
-        return this.#plans.get(spans);
-    }
-
-    #dropPlans() {
-        this.#plans = new WeakMap();
-    }
-
     /** A value that appears shows that the unit has changed, so every missing one gets a fresh chance. */
     async #retry(block, pass) {
         if (await this.#readBlock(block, pass)) {
             this.#missing.clear();
-            this.#dropPlans();
+            this.#plans.clear();
         }
     }
 
@@ -94,7 +85,7 @@ export class UnitReader {
 
     #noteMissing(span, error) {
         if (!this.#missing.has(span.key)) {
-            this.#dropPlans();
+            this.#plans.clear();
         }
         this.#missing.set(span.key, error);
     }
@@ -109,7 +100,7 @@ export class UnitReader {
         }
         if (wereWhole.every(Boolean) || (await this.#refusesGapBetween(halves, pass))) {
             this.#splits.add(spans[middle].key);
-            this.#dropPlans();
+            this.#plans.clear();
         }
     }
 

@@ -1,4 +1,6 @@
 import { isReadOnlyArea, readOnlyError } from '../../project/binding.js';
+import { SessionHolder } from '../shared/SessionHolder.js';
+import { WeakCache } from '../shared/WeakCache.js';
 import { parseAddress } from './address.js';
 import { encodeRead } from './codec.js';
 import { DeadUnits, explainNoAnswer, isNoAnswer } from './DeadUnits.js';
@@ -12,39 +14,35 @@ const FIRST_REGISTER = { area: 'holdingRegister', offset: 0, count: 1 };
 /** Modbus TCP, to one device or to several units behind one bridge. What it learns of them outlives a session. */
 export class ModbusAdapter {
     #device;
-    #platform;
-    #onBroken;
-    #session = null;
+    #sessionOptions;
+    #session = new SessionHolder();
     #deadUnits;
     #readerByUnitId = new Map();
-    #unitsByTags = new WeakMap();
+    #unitsByTags = new WeakCache((tags) => spansByUnit(tags, this.#device.options));
 
     constructor({ device, platform, onBroken }) {
         this.#device = device;
-        this.#platform = platform;
-        this.#onBroken = onBroken;
+        this.#sessionOptions = { device, platform, onBroken };
         this.#deadUnits = new DeadUnits(platform.clock);
     }
 
     connect() {
-        this.reset();
-        const { maxInFlight } = this.#device.options;
-        this.#session = new Session({ platform: this.#platform, maxInFlight, onBroken: this.#onBroken });
-        return this.#session.open(this.#device);
+        return this.#session.open(new Session(this.#sessionOptions));
     }
 
     async close() {
-        this.#session?.close();
+        this.#session.close();
     }
 
     reset() {
-        this.#session?.reset();
+        this.#session.reset();
     }
 
     /** The register need not exist: a unit that refuses it has answered too. */
     async check() {
         const { unitId } = this.#device.options;
-        const { error } = await this.#session.request(unitId, encodeRead(FIRST_REGISTER)).catch((cause) => {
+        const session = this.#session.forRead();
+        const { error } = await session.request(unitId, encodeRead(FIRST_REGISTER)).catch((cause) => {
             throw explainNoAnswer(unitId, cause);
         });
         if (error && isNoAnswer(error)) {
@@ -53,8 +51,8 @@ export class ModbusAdapter {
     }
 
     async read(tags, { urgent = false } = {}) {
-        const pass = { session: this.#session, results: new Array(tags.length), urgent };
-        const units = this.#unitsOf(tags);
+        const pass = { session: this.#session.forRead(), results: new Array(tags.length), urgent };
+        const units = this.#unitsByTags.get(tags);
         await this.#readUnits(units, pass);
 
         const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
@@ -72,7 +70,7 @@ export class ModbusAdapter {
         if (isReadOnlyArea(tag.area)) {
             throw readOnlyError(tag);
         }
-        const session = this.#session;
+        const session = this.#session.forWrite();
         const { options } = this.#device;
         const unitId = tag.unitId ?? options.unitId;
         const location = parseAddress(tag);
@@ -138,13 +136,6 @@ export class ModbusAdapter {
             }
             return error;
         }
-    }
-
-    #unitsOf(tags) {
-        if (!this.#unitsByTags.has(tags)) {
-            this.#unitsByTags.set(tags, spansByUnit(tags, this.#device.options));
-        }
-        return this.#unitsByTags.get(tags);
     }
 
     #readerOf(unitId) {

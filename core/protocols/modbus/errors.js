@@ -33,7 +33,6 @@ export const MODBUS_ERRORS = {
         'Unit {{unitId}} does not answer. Check its power, its wiring and the unit ID. Many devices need 1 or 255.',
     modbusUnitUnreachable:
         'The bridge cannot reach unit {{unitId}} (exception {{exception}}). Check the unit ID, its power and its wiring.',
-    modbusTextUnsupported: 'The device cannot store “{{character}}”. Use Western European letters, digits and signs.',
 };
 
 export const modbusError = defineErrors(MODBUS_ERRORS);

@@ -1,4 +1,5 @@
 import { badReply } from '../shared/errors.js';
+import { countRequestIds } from '../shared/requestIds.js';
 import { REQUEST_TIMEOUT_MS } from '../shared/RequestQueue.js';
 import { Wire } from '../shared/Wire.js';
 import { exceptionOf } from './codec.js';
@@ -23,19 +24,21 @@ function replyOf(frame, unitId, request) {
 
 /** One socket, shared by every unit behind it. Modbus has no handshake. */
 export class Session {
+    #device;
     #clock;
     #wire;
-    #lastTransactionId = 0;
+    #nextTransactionId = countRequestIds();
     #knockByUnitId = new Map();
 
-    constructor({ platform: { network, clock }, maxInFlight, onBroken }) {
+    constructor({ device, platform: { network, clock }, onBroken }) {
+        this.#device = device;
         this.#clock = clock;
         this.#wire = new Wire({ network, clock, frameLength, onBroken, onFrame: (bytes) => this.#receive(bytes) });
-        this.#wire.requests.maxInFlight = maxInFlight;
+        this.#wire.requests.maxInFlight = device.options.maxInFlight;
     }
 
-    open(endpoint) {
-        return this.#wire.open(endpoint);
+    open() {
+        return this.#wire.open(this.#device);
     }
 
     close() {
@@ -46,15 +49,9 @@ export class Session {
         this.#wire.reset();
     }
 
-    /**
-     * Resolves with `{ pdu }`, or with `{ error }` for an exception. The options are the request queue's, and
-     * `beforeSend()`, which throws to withdraw the request.
-     */
-    async request(unitId, request, options = {}) {
-        const frame = await this.#wire.requests.request(() => {
-            options.beforeSend?.();
-            return this.#send(unitId, request);
-        }, options);
+    /** Resolves with `{ pdu }`, or with `{ error }` for an exception. The options are the request queue's. */
+    async request(unitId, request, options) {
+        const frame = await this.#wire.requests.request(() => this.#send(unitId, request), options);
         try {
             return replyOf(frame, unitId, request);
         } catch (error) {
@@ -78,8 +75,7 @@ export class Session {
     }
 
     #send(unitId, pdu) {
-        const transactionId = (this.#lastTransactionId + 1) & 0xffff;
-        this.#lastTransactionId = transactionId;
+        const transactionId = this.#nextTransactionId();
         this.#wire.send(encodeFrame({ transactionId, unitId, pdu }));
         return transactionId;
     }

@@ -1,6 +1,7 @@
+import { wireError } from '../shared/errors.js';
+import { decodeLatin1, encodeLatin1 } from '../shared/latin1.js';
 import { encodeNumber, NUMBER_TYPES } from '../shared/numberTypes.js';
 import { holdsBits } from './codec.js';
-import { modbusError } from './errors.js';
 
 // Each word order is big- or little-endian, with or without the two bytes of every register swapped.
 const LAYOUTS = {
@@ -28,7 +29,7 @@ function textDecoder(length) {
     return (view, position) => {
         const bytes = new Uint8Array(view.buffer, view.byteOffset + 2 * position, length);
         const end = bytes.indexOf(0);
-        return String.fromCharCode.apply(null, end === -1 ? bytes : bytes.subarray(0, end));
+        return decodeLatin1(end === -1 ? bytes : bytes.subarray(0, end));
     };
 }
 
@@ -55,17 +56,13 @@ export function decoderOf(tag, { area, bit }, wordOrder) {
     return tag.dataType === 'string' ? textDecoder(tag.length) : numberDecoder(tag.dataType, wordOrder);
 }
 
-/** Latin-1, high byte first, padded with zeros. */
+/** High byte first, padded with zeros. A zero within the text would end it early. */
 function encodeText(text, registerCount) {
+    if (text.includes('\0')) {
+        throw wireError('characterUnsupported', { character: 'NUL' });
+    }
     const bytes = new Uint8Array(2 * registerCount);
-    const codes = Array.from(text, (character) => {
-        const code = character.codePointAt(0);
-        if (code === 0 || code > 0xff) {
-            throw modbusError('modbusTextUnsupported', { character });
-        }
-        return code;
-    });
-    bytes.set(codes);
+    bytes.set(encodeLatin1(text));
     return bytes;
 }
 

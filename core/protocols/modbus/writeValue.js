@@ -1,4 +1,4 @@
-import { wireError } from '../shared/errors.js';
+import { failBeforeWrite, wireError } from '../shared/errors.js';
 import {
     checkEcho,
     dataOfRead,
@@ -46,7 +46,7 @@ async function writeLowByte(raw, target) {
         if (error.code !== 'modbusMaskWriteUnsupported') {
             throw error;
         }
-        const { pdu } = await ask(encodeRead(location));
+        const { pdu } = await ask(encodeRead(location)).catch(failBeforeWrite);
         const highByte = pdu && dataOfRead(location, pdu)?.getUint8(0);
         if (highByte !== 0) {
             throw error;

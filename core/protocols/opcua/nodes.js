@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '../shared/RequestQueue.js';
+import { WeakCache } from '../shared/WeakCache.js';
 import { write } from './codec.js';
 import { errorOfValue, isUsable } from './dataValue.js';
 import { opcuaError } from './errors.js';
@@ -14,7 +15,7 @@ export class Nodes {
     #session;
     #namespaces = [];
     #limits = { maxNodes: Infinity, maxBodyBytes: Infinity };
-    #plans = new WeakMap();
+    #plans = new WeakCache((tags) => planReads(tags, { namespaces: this.#namespaces, ...this.#limits }));
     #failures = new Map();
 
     constructor(session) {
@@ -36,10 +37,10 @@ export class Nodes {
     async read(tags, { urgent }) {
         const timeoutMs = Math.max(REQUEST_TIMEOUT_MS, tags.length * TIMEOUT_MS_PER_NODE);
         const options = { urgent, timeoutMs: Math.min(timeoutMs, HANDSHAKE_TIMEOUT_MS) };
-        if (this.#planOf(tags).unresolved.length > 0) {
+        if (this.#plans.get(tags).unresolved.length > 0) {
             await this.#lookForNewNamespaces(options);
         }
-        const { batches, unresolved } = this.#planOf(tags);
+        const { batches, unresolved } = this.#plans.get(tags);
         const results = new Array(tags.length);
         if (unresolved.length > 0) {
             const failure = { error: opcuaError('opcuaNamespaceUnknown') };
@@ -57,16 +58,9 @@ export class Nodes {
         await this.#session.request(write(nodeId, tag.dataType, raw), { deadline });
     }
 
-    #planOf(tags) {
-        if (!this.#plans.has(tags)) {
-            this.#plans.set(tags, planReads(tags, { namespaces: this.#namespaces, ...this.#limits }));
-        }
-        return this.#plans.get(tags);
-    }
-
     #useNamespaces(namespaces) {
         this.#namespaces = namespaces;
-        this.#plans = new WeakMap();
+        this.#plans.clear();
     }
 
     // While a session lasts, a server may add namespaces but not move them.

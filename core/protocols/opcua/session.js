@@ -1,4 +1,4 @@
-import { wireError } from '../shared/errors.js';
+import { isLinkFailure, wireError } from '../shared/errors.js';
 import { chooseEndpoint, discoveryUrlOf } from './endpoints.js';
 import { opcuaError } from './errors.js';
 import { closeSession, createSession, getEndpoints } from './handshakeCodec.js';
@@ -17,7 +17,6 @@ const KEEP_ALIVES_PER_TIMEOUT = 3;
 const REQUEST_HEADER_BYTES = 32;
 // A takeover that got no answer is tried again, but not for ever: a server may hang up on every one.
 const TAKEOVER_TRIES = 2;
-const UNANSWERED = ['timeout', 'connectionLost', 'badReply'];
 const HANDSHAKE = { timeoutMs: HANDSHAKE_TIMEOUT_MS };
 
 /** One session on one channel, used once. `onBroken(error)` reports that it ended by itself after it opened. */
@@ -178,7 +177,7 @@ export class Session {
             await this.#activate(terms);
             return true;
         } catch (error) {
-            if (UNANSWERED.includes(error.code)) {
+            if (isLinkFailure(error)) {
                 throw error;
             }
             if (error.code !== 'opcuaSessionEnded') {

@@ -1,3 +1,4 @@
+import { viewOf } from '../shared/ByteReader.js';
 import { ByteWriter } from '../shared/ByteWriter.js';
 import { decodeReadReply, ITEM_OK } from './codec.js';
 import { s7Error } from './errors.js';
@@ -24,7 +25,7 @@ export class ReadCycle {
     constructor(session, tagSet, options) {
         this.#session = session;
         this.#tagSet = tagSet;
-        this.#options = options;
+        this.#options = { ...options, beforeSend: () => this.#withdrawIfFailed() };
         this.#results = tagSet.initialResults.slice();
     }
 
@@ -49,20 +50,20 @@ export class ReadCycle {
     }
 
     // Once one request has failed, nobody waits for the rest.
-    #withdrawIfFailed = () => {
+    #withdrawIfFailed() {
         if (this.#failure) {
             throw this.#failure;
         }
-    };
+    }
 
     async #read({ job, items }) {
-        const reply = await this.#session.request(job, this.#options, this.#withdrawIfFailed);
+        const reply = await this.#session.request(job, this.#options);
         if (reply.errorCode !== 0) {
             this.#handleRefusedJob(items, reply.errorCode);
             return;
         }
         const { data } = reply;
-        const view = new DataView(data.buffer, data.byteOffset, data.byteLength);
+        const view = viewOf(data);
         const answers = decodeReadReply(reply, items);
         answers.forEach(({ returnCode, offset }, index) => {
             if (returnCode === ITEM_OK) {

@@ -26,7 +26,6 @@ export const S7_ERRORS = {
     s7NotAString: 'The PLC holds no STRING at this address. Use the offset that the data block shows for the STRING.',
     s7TextTooLong: 'The STRING in the PLC holds at most {{limit}} characters. Shorten the text.',
     s7TextExceedsRequest: 'This PLC takes at most {{limit}} characters in one write. Shorten the text.',
-    s7CharacterUnsupported: 'An S7 STRING cannot hold “{{character}}”. Use Western European letters and signs.',
 };
 
 // None of these stops the retries: each is mended at the PLC, and the link should then return by itself.

@@ -1,4 +1,5 @@
 import { wireError } from '../shared/errors.js';
+import { countRequestIds } from '../shared/requestIds.js';
 import { CONNECT_TIMEOUT_MS, Wire } from '../shared/Wire.js';
 import {
     decodeReadReply,
@@ -24,7 +25,6 @@ const PROGRAMMING_DEVICE_TSAP = 0x0100;
 const SLOTS_PER_RACK = 32;
 
 const CONNECTION_REQUEST_ID = 'connectionRequest';
-const LAST_REFERENCE = 0xffff;
 
 function tsapsOf({ rack, slot, localTsap, remoteTsap }) {
     return {
@@ -45,7 +45,7 @@ export class S7Session {
     #wire;
     #fragments = new FragmentBuffer();
     #tpduBytes = null;
-    #lastReference = 0;
+    #nextReference = countRequestIds();
     #isSetUp = false;
     #hasEnded = false;
     #wasEndedByPlc = false;
@@ -68,10 +68,6 @@ export class S7Session {
                 }
             },
         });
-    }
-
-    get isOpen() {
-        return this.#isSetUp && !this.#hasEnded;
     }
 
     async open() {
@@ -107,16 +103,12 @@ export class S7Session {
         }
     }
 
-    /**
-     * Resolves with the job's reply, as `decodeReply` gives it. `options` are the request queue's, and
-     * `beforeSending()` may throw to withdraw the job when its turn comes.
-     */
-    request(job, options, beforeSending) {
+    /** Resolves with the job's reply, as `decodeReply` gives it. `options` are the request queue's. */
+    request(job, options) {
         return this.#wire.requests.request(() => {
-            beforeSending?.();
-            this.#lastReference = (this.#lastReference % LAST_REFERENCE) + 1;
-            this.#wire.send(encodeMessage(encodeJob(this.#lastReference, job), this.#tpduBytes));
-            return this.#lastReference;
+            const reference = this.#nextReference();
+            this.#wire.send(encodeMessage(encodeJob(reference, job), this.#tpduBytes));
+            return reference;
         }, options);
     }
 

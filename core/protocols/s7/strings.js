@@ -1,11 +1,10 @@
 import { ByteWriter } from '../shared/ByteWriter.js';
+import { decodeLatin1, encodeLatin1 } from '../shared/latin1.js';
 import { s7Error } from './errors.js';
 
-// A STRING is its declared length, the length in use, and then one byte a character, which we take as ISO 8859-1.
+// A STRING is its declared length, the length in use, and then one byte a character.
 export const STRING_HEADER_BYTES = 2;
 export const MAX_STRING_LENGTH = 254;
-
-const LAST_CHARACTER_CODE = 0xff;
 
 /** Gives `{ declaredLength, usedLength }`, or null if these bytes cannot be the start of a STRING. */
 export function decodeStringHeader(bytes) {
@@ -19,10 +18,7 @@ export function decodeString(bytes) {
     if (!header || STRING_HEADER_BYTES + header.usedLength > bytes.length) {
         return null;
     }
-    return String.fromCharCode.apply(
-        null,
-        bytes.subarray(STRING_HEADER_BYTES, STRING_HEADER_BYTES + header.usedLength),
-    );
+    return decodeLatin1(bytes.subarray(STRING_HEADER_BYTES, STRING_HEADER_BYTES + header.usedLength));
 }
 
 /**
@@ -38,11 +34,7 @@ export function encodeString(text, { heldHeader, tagLength, maxBytes }) {
     if (!held || capacity === undefined) {
         throw s7Error('s7NotAString');
     }
-    const characters = [...text];
-    const character = characters.find((each) => each.codePointAt(0) > LAST_CHARACTER_CODE);
-    if (character) {
-        throw s7Error('s7CharacterUnsupported', { character });
-    }
+    const characters = encodeLatin1(text);
     if (text.length > capacity) {
         throw s7Error('s7TextTooLong', { limit: capacity });
     }
@@ -50,9 +42,8 @@ export function encodeString(text, { heldHeader, tagLength, maxBytes }) {
     if (header.length + text.length > maxBytes) {
         throw s7Error('s7TextExceedsRequest', { limit: maxBytes - header.length });
     }
-    const codes = characters.map((each) => each.charCodeAt(0));
     return {
         offset: STRING_HEADER_BYTES - header.length,
-        bytes: new ByteWriter().bytes(header).bytes(codes).toBytes(),
+        bytes: new ByteWriter().bytes(header).bytes(characters).toBytes(),
     };
 }

@@ -1,10 +1,14 @@
 import { badReply } from './errors.js';
 
+export function viewOf(bytes) {
+    return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
 /** Reads a message field by field. Reading past its end throws `badReply`. */
 export class ByteReader {
     constructor(bytes, { littleEndian = false } = {}) {
         this.source = bytes;
-        this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+        this.view = viewOf(bytes);
         this.littleEndian = littleEndian;
         this.offset = 0;
     }

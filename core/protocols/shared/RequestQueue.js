@@ -18,13 +18,13 @@ export class RequestQueue {
     }
 
     /**
-     * Resolves with the reply. When the request's turn comes, `send()` puts it on the wire and returns its id, or
-     * throws to withdraw it. An `urgent` request goes ahead of those that wait. One with a `deadline` is part of a
-     * write: it is urgent, is never sent after the deadline, and waits for its reply until then.
+     * Resolves with the reply. When the request's turn comes, `beforeSend()` may throw to withdraw it, and then
+     * `send()` puts it on the wire and returns its id. An `urgent` request goes ahead of those that wait. One with a
+     * `deadline` is part of a write: it is urgent, is never sent after the deadline, and waits for its reply until then.
      */
-    request(send, { urgent = false, deadline = null, timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
+    request(send, { urgent = false, deadline = null, timeoutMs = REQUEST_TIMEOUT_MS, beforeSend } = {}) {
         return new Promise((resolve, reject) => {
-            const job = { send, deadline, timeoutMs, resolve, reject, timer: null };
+            const job = { send, beforeSend, deadline, timeoutMs, resolve, reject, timer: null };
             if (this.#failure) {
                 this.#rejectUnsent(job, this.#failure);
                 return;
@@ -71,6 +71,7 @@ export class RequestQueue {
             return;
         }
         try {
+            job.beforeSend?.();
             const id = job.send();
             this.#inFlight.set(id, job);
             job.timer = this.#clock.setTimeout(() => this.#timeOut(id), timeoutMs);
