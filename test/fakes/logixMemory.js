@@ -63,7 +63,7 @@ function placeOfTag({ address }) {
     return { ...placeOfPath(path), bit: bit === undefined ? null : Number(bit) };
 }
 
-/** A controller's tags. A variable is `{ type, bytes, isArray, firstIndex, access }`. */
+/** A controller's tags. A variable is `{ type, bytes, isArray, firstIndex, lastIndex, access }`. */
 export function createLogixMemory({ isMicro800 }) {
     const variables = new Map();
 
@@ -92,6 +92,7 @@ export function createLogixMemory({ isMicro800 }) {
                 bytes: Buffer.alloc(0),
                 isArray: isElement,
                 firstIndex: 0,
+                lastIndex: Infinity,
                 access: 'readWrite',
             });
         }
@@ -165,6 +166,14 @@ export function createLogixMemory({ isMicro800 }) {
             /** `access` is 'readWrite', 'readOnly' or 'none'. */
             setExternalAccess(tag, access) {
                 variableOf(tag).access = access;
+            },
+            /** An array's rows lie end to end, so a read that starts at or before `lastTag` can run on into `raws`. */
+            followWithNextRow(lastTag, raws) {
+                const place = placeOfTag(lastTag);
+                const { type } = variableOf(lastTag);
+                const variable = declare(place, type, place.index + raws.length);
+                raws.forEach((raw, at) => type.set(bytesOf(variable, place.index + 1 + at), raw));
+                variable.lastIndex = place.index;
             },
             /** A Micro800's arrays can start anywhere. */
             startArrayAt(tag) {

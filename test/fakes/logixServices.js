@@ -73,9 +73,9 @@ export function createLogixServices({ memory, faults, writes }) {
             if (!found || !context.module.hasTags) {
                 return replyTo(request, UNKNOWN_NAME);
             }
-            const { type, bytes, firstIndex, access } = found.variable;
+            const { type, bytes, firstIndex, lastIndex, access } = found.variable;
             const rest = bytes.subarray(found.element * type.size);
-            if (rest.length === 0 || found.element < firstIndex) {
+            if (rest.length === 0 || found.element < firstIndex || found.element > lastIndex) {
                 return replyTo(request, UNKNOWN_DESTINATION);
             }
             return serveTag(request, { path, type, rest, access }, context);

@@ -7,7 +7,7 @@ import { decodeTypedData, foreignType, guessType, stringType, structureType } fr
  * What one session has learnt of the controller's tags. A symbol is a value, or a row of array elements:
  *
  * - `type` is the controller's as of `confirmedAt`, and a guess before that;
- * - `suspects` are the elements of a read that failed. Each is read alone until it answers.
+ * - `suspects` are elements that may not exist, such as those of a failed read. Each is read alone until it answers.
  */
 export class SymbolTable {
     #session;
@@ -49,7 +49,12 @@ export class SymbolTable {
     #entryOf(tag) {
         const { segments, index, bit } = parseAddress(tag);
         const location = { segments, index, bit, dataType: tag.dataType };
-        return { symbol: this.#symbolAt(location), location };
+        const symbol = this.#symbolAt(location);
+        // The controller checks only the index at which a read starts. Past the end of a row, it goes on into the next.
+        if (typeof segments.at(-1) === 'number') {
+            symbol.suspects.add(index);
+        }
+        return { symbol, location };
     }
 
     #symbolAt(location) {

@@ -185,6 +185,23 @@ describe('a bad element', () => {
         expect(await read(counts)).toEqual([...raws, 'logixElementUnknown']);
     });
 
+    test('past the end of its row is not given a value of the next row', async () => {
+        const { fake, read } = await connect({ 'Grid[1,3]': 13, 'Grid[1,4]': 14 });
+        fake.followWithNextRow(tag('Grid[1,4]'), [20, 21]);
+
+        const raws = await read([tag('Grid[1,3]'), tag('Grid[1,4]'), tag('Grid[1,5]')]);
+
+        expect(raws).toEqual([13, 14, 'logixElementUnknown']);
+    });
+
+    test('leaves the rest of its row in one read', async () => {
+        const { fake, requestsPerCycle } = await connect({}, { isMicro800: true });
+        const row = tagsAt(11, (at) => `Grid[1,${at}]`);
+        number(fake, row.slice(0, 10));
+
+        expect(await requestsPerCycle(row)).toBe(2);
+    });
+
     test('leaves its neighbours in one read', async () => {
         const { fake, requestsPerCycle } = await connect({}, { isMicro800: true });
         number(fake, counts.slice(0, 10));
