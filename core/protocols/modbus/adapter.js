@@ -53,13 +53,12 @@ export class ModbusAdapter {
     async read(tags, { urgent = false } = {}) {
         const pass = { session: this.#session.forRead(), results: new Array(tags.length), urgent };
         const units = this.#unitsByTags.get(tags);
+        // Both before and after, since a unit that the read leaves out may answer its knock meanwhile.
+        this.#storeErrorsOfDead(units, pass);
         await this.#readUnits(units, pass);
+        this.#storeErrorsOfDead(units, pass);
 
-        const dead = units.filter(({ unitId }) => this.#deadUnits.errorOf(unitId));
-        for (const { unitId, spans } of dead) {
-            storeError(spans, this.#deadUnits.errorOf(unitId), pass.results);
-        }
-        const due = dead.find(({ unitId }) => this.#deadUnits.isKnockDue(unitId));
+        const due = units.find(({ unitId }) => this.#deadUnits.isKnockDue(unitId));
         if (due) {
             this.#deadUnits.knock(pass.session, due.unitId, due.spans[0]);
         }
@@ -99,6 +98,15 @@ export class ModbusAdapter {
         const error = this.#deadUnits.errorOf(unitId);
         if (error) {
             throw error;
+        }
+    }
+
+    #storeErrorsOfDead(units, { results }) {
+        for (const { unitId, spans } of units) {
+            const error = this.#deadUnits.errorOf(unitId);
+            if (error) {
+                storeError(spans, error, results);
+            }
         }
     }
 

@@ -90,6 +90,17 @@ test('a unit that has returned is found when the last live one dies', async () =
     expect(await readAll(adapter, tags)).toEqual([1, 'modbusUnitUnreachable']);
 });
 
+test('a unit that answers its knock during a read that left it out stays bad for that read', async () => {
+    const { fake, rig, adapter } = await startBridge({ deadUnitIds: [3], deadUnitException: 0x0b });
+    await adapter.read(TAGS);
+    fake.faults.deadUnitIds = [];
+    await rig.clock.advance(1000);
+    await adapter.read(TAGS);
+
+    expect(await readAll(adapter, TAGS)).toEqual([1, 2, 'modbusUnitUnreachable', 4, 5]);
+    expect(await readAll(adapter, TAGS)).toEqual(UNIT_IDS);
+});
+
 test('a silent unit spoils only its own tags', async () => {
     const { firstRead } = await startBridgeWithSilentUnit();
 
