@@ -8,6 +8,7 @@ export class RequestQueue {
     #urgent = [];
     #waiting = [];
     #inFlight = new Map();
+    #isPlaceKept = false;
     #failure = null;
 
     /** A session raises this once it knows how many requests the device takes at a time. */
@@ -55,12 +56,21 @@ export class RequestQueue {
 
     #sendWhatFits() {
         while (this.#inFlight.size < this.maxInFlight) {
-            const job = this.#urgent.shift() ?? this.#waiting.shift();
+            const job = this.#takeNext();
             if (!job) {
                 return;
             }
             this.#send(job);
         }
+    }
+
+    #takeNext() {
+        if (this.#urgent.length > 0) {
+            this.#isPlaceKept = false;
+            return this.#urgent.shift();
+        }
+        const isLastPlace = this.#inFlight.size === this.maxInFlight - 1;
+        return isLastPlace && this.#isPlaceKept ? null : this.#waiting.shift();
     }
 
     #send(job) {
@@ -105,7 +115,11 @@ export class RequestQueue {
     // that the caller of a request that timed out can withdraw the ones behind it.
     #sendAfterCallerReacts() {
         if (this.#urgent.length > 0 || this.#waiting.length > 0) {
-            this.#clock.setTimeout(() => this.#sendWhatFits(), 0);
+            this.#isPlaceKept = true;
+            this.#clock.setTimeout(() => {
+                this.#isPlaceKept = false;
+                this.#sendWhatFits();
+            }, 0);
         }
     }
 

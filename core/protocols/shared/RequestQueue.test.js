@@ -53,6 +53,31 @@ test('a write and then its confirming read go ahead of waiting reads', async () 
     expect(sent).toEqual(['read 1', 'write', 'read back']);
 });
 
+test('a write’s place is kept for its confirming read when other replies arrive with its own', async () => {
+    const { queue, sent, ask } = createQueue();
+    queue.maxInFlight = 2;
+    const written = ask('write', { deadline: 2000 });
+    ['read 1', 'read 2', 'read 3'].forEach((id) => ask(id));
+
+    queue.answer('write');
+    queue.answer('read 1');
+    await written;
+    ask('read back', { urgent: true });
+
+    expect(sent).toEqual(['write', 'read 1', 'read 2', 'read back']);
+});
+
+test('a write’s place goes back to the poll if no read confirms it', async () => {
+    const { clock, queue, sent, ask } = createQueue();
+    ask('write', { deadline: 2000 });
+    ask('read');
+
+    queue.answer('write');
+    await clock.advance(1);
+
+    expect(sent).toEqual(['write', 'read']);
+});
+
 test('a write that has not left by its deadline is dropped', async () => {
     const { clock, sent, ask } = createQueue();
     ask('read');
