@@ -48,9 +48,10 @@ function replyFrame(request, pdu) {
 /**
  * A Modbus TCP device, or a bridge to several `unitIds`. `values` fills the first unit by address, as in
  * `{ 40001: 250, '@800': 7, '00001': true }`. Faults are given as options, or changed later on `fake.faults`.
+ * `onRequest(request)` is called just before each answer is made.
  */
 export async function startModbusFake(values = {}, options = {}) {
-    const { host, port, unitIds = [1], wordOrder = 'ABCD', ...chosenFaults } = options;
+    const { host, port, unitIds = [1], wordOrder = 'ABCD', onRequest, ...chosenFaults } = options;
     const faults = { ...NO_FAULTS, ...chosenFaults };
     const writes = [];
     const requests = [];
@@ -62,6 +63,7 @@ export async function startModbusFake(values = {}, options = {}) {
     function logRequest(unitId, pdu) {
         const count = pdu[0] <= 4 || pdu[0] === 16 ? pdu.readUInt16BE(3) : 1;
         requests.push({ unitId, functionCode: pdu[0], start: pdu.readUInt16BE(1), count });
+        onRequest?.(requests.at(-1));
         if (requests.length > REQUESTS_KEPT) {
             requests.shift();
         }

@@ -21,9 +21,9 @@ export async function httpFetch(url, { method = 'GET', headers = {}, body, signa
 }
 
 /** One call of the server's API. */
-export async function callApi(url, { method, token, body }) {
+export async function callApi(url, { method, token, body, signal }) {
     const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await httpFetch(url, { method, headers, body: JSON.stringify(body) });
+    const response = await httpFetch(url, { method, headers, body: JSON.stringify(body), signal });
     const text = await response.text();
     return { status: response.status, body: text ? JSON.parse(text) : null };
 }
