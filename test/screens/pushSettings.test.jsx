@@ -52,7 +52,7 @@ describe('with the fake PushService', () => {
         push.isDown = true;
         const phone = await openSettings({ services });
         await tap(...SWITCH);
-        await screen.findByText(/Not active/);
+        await screen.findByText('Not confirmed by the server yet');
 
         push.isDown = false;
         await phone.restart();

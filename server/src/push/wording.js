@@ -6,6 +6,7 @@ const WORDING = {
         oneOfMany: ', including: ',
         repeat: 'Not yet acknowledged. ',
         unreachable: 'Gateway unreachable. Its alarms cannot reach you until it is back.',
+        storageFailing: 'The gateway cannot save its alarms, so they cannot reach you. Check the disk of its PC.',
         back: 'The gateway is back. Its alarms reach you again.',
         test: 'Test notification. Notifications reach this phone.',
     },
@@ -15,8 +16,10 @@ const WORDING = {
         oneOfMany: ', darunter: ',
         repeat: 'Noch nicht quittiert. ',
         unreachable: 'Gateway nicht erreichbar. Seine Alarme erreichen Sie erst, wenn es wieder verbunden ist.',
-        back: 'Das Gateway ist wieder verbunden. Seine Alarme erreichen Sie wieder.',
-        test: 'Testbenachrichtigung. Benachrichtigungen erreichen dieses Gerät.',
+        storageFailing:
+            'Das Gateway kann seine Alarme nicht speichern, daher erreichen sie Sie nicht. Prüfen Sie die Festplatte seines PCs.',
+        back: 'Das Gateway ist wieder bereit. Seine Alarme erreichen Sie wieder.',
+        test: 'Testmitteilung. Mitteilungen erreichen dieses Gerät.',
     },
 };
 

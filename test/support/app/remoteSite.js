@@ -66,6 +66,8 @@ export async function startRemoteSite(hello) {
             const openSignIn = jest.fn(async (url) => server.completeSignIn(url));
             return launchApp({
                 connections,
+                // So that values stay fresh on a busy machine.
+                settings: { pollMs: 5000 },
                 secrets: { ...(isSignedIn && server.signedInSecrets()), ...secrets },
                 services: {
                     http: (...request) => server.http(...request),

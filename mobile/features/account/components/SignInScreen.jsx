@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Server from 'lucide-react-native/icons/server';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,17 +26,20 @@ import ServerForm from './ServerForm';
 export default function SignInScreen({ next }) {
     const router = useRouter();
     const { signIn } = useRuntime();
-    const { serverUrl } = useAccount();
+    const { serverUrl, session } = useAccount();
     const destination = useStore(signIn.store, (state) => state.destination);
     const [isChangingServer, setIsChangingServer] = useState(false);
 
+    // An old failure must not greet the next visit.
+    useEffect(() => () => signIn.reset(), [signIn]);
+
     useFocusEffect(
         useCallback(() => {
-            if (destination) {
+            if (session && destination) {
                 signIn.reset();
                 router.dismissTo(destination);
             }
-        }, [destination, router, signIn]),
+        }, [destination, router, session, signIn]),
     );
 
     if (isChangingServer || !serverUrl) {

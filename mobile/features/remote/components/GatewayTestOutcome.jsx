@@ -12,7 +12,11 @@ export default function GatewayTestOutcome({ error, warning, way, hello, roundTr
             <GatewayProblem
                 error={warning ?? error}
                 plainTitle={t('connections:editor.testFailed')}
-                {...(presented && { actionLabel: t('fingerprint.showNew'), onAction: () => onCompare(presented) })}
+                {...(presented && {
+                    message: t('editor.mismatch'),
+                    actionLabel: t('fingerprint.showNew'),
+                    onAction: () => onCompare(presented),
+                })}
             />
         );
     }

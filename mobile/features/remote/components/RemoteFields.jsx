@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import FormField from '../../../components/FormField';
 import SettingsRow from '../../../components/SettingsRow';
-import { ADDRESS_KEYBOARD } from '../../../constants/keyboards';
+import AddressFields from '../../connections/components/editor/AddressFields';
 import FingerprintGrid from './FingerprintGrid';
 
 export default function RemoteFields() {
@@ -15,14 +15,7 @@ export default function RemoteFields() {
     return (
         <>
             <Card title={t('editor.local')}>
-                <FormField
-                    name="host"
-                    label={t('editor.host')}
-                    hint={t('editor.hostHint')}
-                    keyboardType={ADDRESS_KEYBOARD}
-                    isMono
-                />
-                <FormField name="port" label={t('connections:editor.port')} keyboardType="number-pad" isMono />
+                <AddressFields hostLabel={t('editor.host')} hostHint={t('editor.hostHint')} />
             </Card>
             <Card title={t('editor.away')}>
                 <FormField

@@ -13,24 +13,28 @@ import useReconnect from '../hooks/useReconnect';
 import FactRow from './FactRow';
 import RetryCountdown from './RetryCountdown';
 
+const SLOW_ADVICE = { modbus: 'slow.adviceModbus', gateway: 'remote:slowAdvice' };
+
 export default function StatusSheet({ connection, project, onClose }) {
     const { t } = useTranslation('runner');
     const errorText = useErrorText();
     const { state, error, retryAt, slowCycleMs, pollMs } = useLinkStatus(connection.id);
     const reconnect = useReconnect(connection.id);
     const isOnline = state === 'online';
+    const isRemote = connection.mode === 'remote';
+    const stateText = t(isRemote && isOnline ? 'remote:answering' : `status.${state}`);
     return (
         <Sheet title={connection.name} onClose={onClose}>
             <View style={styles.state}>
                 <StatusBadge state={state} />
                 {!isOnline && reconnect.isRetrying && <RetryCountdown retryAt={retryAt} color={COLORS.secondary} />}
             </View>
-            <AppText>{error ? errorText(error) : t(`status.${state}`)}</AppText>
+            <AppText>{error ? errorText(error) : stateText}</AppText>
             {Boolean(slowCycleMs) && (
                 <Banner
                     tone="warning"
                     title={t('slow.title', { slowCycleMs, pollMs })}
-                    message={t(connection.protocol === 'modbus' ? 'slow.adviceModbus' : 'slow.advice')}
+                    message={t(SLOW_ADVICE[connection.protocol] ?? 'slow.advice')}
                 />
             )}
             <View>
@@ -39,7 +43,7 @@ export default function StatusSheet({ connection, project, onClose }) {
                 )}
                 <FactRow label={t('facts.pollInterval')} value={t('duration.milliseconds', { amount: pollMs })} />
                 <FactRow label={t('facts.project')} value={`${project.name} ${project.version}`} />
-                {connection.mode === 'remote' && <GatewayFacts connection={connection} />}
+                {isRemote && <GatewayFacts connection={connection} />}
             </View>
             {!isOnline && <Button label={reconnect.label} onPress={reconnect.run} />}
         </Sheet>

@@ -7,6 +7,7 @@ import Columns from '../../../../components/Columns';
 import FormField from '../../../../components/FormField';
 import { ADDRESS_KEYBOARD } from '../../../../constants/keyboards';
 import { PRESETS, usesTsaps } from '../../utils/presets';
+import AddressFields from './AddressFields';
 import CertificateRows from './CertificateRows';
 import OpcuaFields from './OpcuaFields';
 
@@ -48,14 +49,7 @@ export default function DirectFields({ isProtocolFixed }) {
                     value={protocol}
                     onChange={handleProtocol}
                 />
-                <FormField
-                    name="host"
-                    label={t('editor.host')}
-                    hint={t('editor.hostHint')}
-                    keyboardType={ADDRESS_KEYBOARD}
-                    isMono
-                />
-                <NumberField name="port" label={t('editor.port')} />
+                <AddressFields hostLabel={t('editor.host')} hostHint={t('editor.hostHint')} />
             </Card>
             <Card title={PROTOCOLS[protocol].name}>
                 {PRESETS[protocol].length > 0 && (
