@@ -1,5 +1,6 @@
 import { projectError } from '../project/errors.js';
 import { valueOfRaw } from '../project/scaling.js';
+import { WeakCache } from '../protocols/shared/WeakCache.js';
 
 /** When a read began, on both clocks. A value's age counts from here. */
 export function stampOf(clock, at = clock.now()) {
@@ -41,6 +42,7 @@ export class ValueTable {
     #staleAfterMs;
     #onChange;
     #entries = new Map();
+    #entriesByTags = new WeakCache((tags) => tags.map((tag) => this.#entryOf(tag.id)));
     #timer = null;
     #nextExpiry = Infinity;
 
@@ -69,13 +71,13 @@ export class ValueTable {
     apply(tags, results, stamp) {
         const expiry = stamp.at + this.#staleAfterMs;
         const quality = this.#clock.now() < expiry ? 'good' : 'stale';
+        const entries = this.#entriesByTags.get(tags);
         const changed = [];
         for (let index = 0; index < tags.length; index++) {
-            const tag = tags[index];
-            const entry = this.#entryOf(tag.id);
+            const entry = entries[index];
             if (stamp.at >= entry.stamp.at) {
                 entry.stamp = stamp;
-                const next = nextTagValue(entry.tagValue, tag, results[index], quality, stamp.wallAt);
+                const next = nextTagValue(entry.tagValue, tags[index], results[index], quality, stamp.wallAt);
                 if (next !== entry.tagValue) {
                     entry.tagValue = next;
                     changed.push(next);

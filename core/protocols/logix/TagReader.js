@@ -89,9 +89,10 @@ export class TagReader {
         if (reply.status !== STATUS.ok || !holdsValues(reply, read)) {
             return false;
         }
-        const { symbol, type, first } = read;
+        const { symbol, type, first, slots } = read;
         const valuesAt = reply.start + type.header.length;
-        for (const { item, element, decode } of read.slots) {
+        for (let at = 0; at < slots.length; at += 1) {
+            const { item, element, decode } = slots[at];
             results[item.position] = decode(reply.view, valuesAt + (element - first) * type.bytes, reply.end);
         }
         symbol.type = type;

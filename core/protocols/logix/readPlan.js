@@ -1,3 +1,4 @@
+import { WeakCache } from '../shared/WeakCache.js';
 import {
     encodeMultiple,
     encodeReadTag,
@@ -11,6 +12,8 @@ import { decoderOf, placeIn, segmentsTo } from './values.js';
 // Reading across a gap in an array shortens the request and lengthens the reply. Which of these limits gives the
 // fewest packets depends on the other tags, so each is tried.
 const GAP_LIMITS_BYTES = [8, 24, 64, Infinity];
+// Each packet that takes a part of a read copies the rest of its slots, so a long array starts out as several reads.
+const MAX_SLOTS_PER_READ = 1000;
 const NO_OVERHEAD = { requestBytes: 0, replyBytes: 0, bytesEach: 0 };
 
 /** One Read Tag service, for `slots` of one symbol in the order of their elements. */
@@ -51,10 +54,13 @@ function canShareRead({ type, suspects }, element, next, gapBytes) {
 }
 
 function splitAtGaps(read, gapBytes) {
+    if (read.count === 1) {
+        return [read];
+    }
     const runs = [];
     for (const slot of read.slots) {
         const run = runs.at(-1);
-        if (run && canShareRead(read.symbol, run.at(-1).element, slot.element, gapBytes)) {
+        if (run?.length < MAX_SLOTS_PER_READ && canShareRead(read.symbol, run.at(-1).element, slot.element, gapBytes)) {
             run.push(slot);
         } else {
             runs.push([slot]);
@@ -63,14 +69,22 @@ function splitAtGaps(read, gapBytes) {
     return runs.length === 1 ? [read] : runs.map((slots) => createRead(read.symbol, slots));
 }
 
-/** Takes the first `slotCount` slots of `reads[at]` as a read, and leaves the rest in its place. */
-function takeSlots(reads, at, slotCount) {
-    const { symbol, slots } = reads[at];
-    if (slotCount === slots.length) {
-        return reads.splice(at, 1)[0];
+/**
+ * Takes the first `slotCount` slots of the read `at` one end of `left`, and leaves the rest in its place. What is left
+ * to pack is `left.reads` from index `front` to `back`.
+ */
+function takeSlots(left, at, slotCount) {
+    const read = left.reads[at];
+    if (slotCount < read.slots.length) {
+        left.reads[at] = createRead(read.symbol, read.slots.slice(slotCount));
+        return createRead(read.symbol, read.slots.slice(0, slotCount));
     }
-    reads[at] = createRead(symbol, slots.slice(slotCount));
-    return createRead(symbol, slots.slice(0, slotCount));
+    if (at === left.front) {
+        left.front += 1;
+    } else {
+        left.back -= 1;
+    }
+    return read;
 }
 
 function countWhile(slots, isWanted) {
@@ -78,24 +92,24 @@ function countWhile(slots, isWanted) {
     return firstUnwanted === -1 ? slots.length : firstUnwanted;
 }
 
-function takeWhatFits(reads, at, room) {
-    const { type, first, slots, requestBytes } = reads[at];
+function takeWhatFits(left, at, room) {
+    const { type, first, slots, requestBytes } = left.reads[at];
     const slotCount = countWhile(slots, ({ element }) => replyBytesOf(type, element - first + 1) <= room.replyBytes);
-    return slotCount > 0 && requestBytes <= room.requestBytes ? takeSlots(reads, at, slotCount) : null;
+    return slotCount > 0 && requestBytes <= room.requestBytes ? takeSlots(left, at, slotCount) : null;
 }
 
 /** A value larger than the connection goes alone, and the rest of it is fetched in fragments. */
-function takeOversized(reads) {
-    const { first, slots } = reads[0];
+function takeOversized(left) {
+    const { first, slots } = left.reads[left.front];
     const slotCount = countWhile(slots, ({ element }) => element === first);
-    return takeSlots(reads, 0, slotCount);
+    return takeSlots(left, left.front, slotCount);
 }
 
 /**
- * `reads` runs from those that mostly fill the reply to those that mostly fill the request. Taking from the end that
+ * The reads run from those that mostly fill the reply to those that mostly fill the request. Taking from the end that
  * suits the emptier side fills both.
  */
-function takePacket(reads, { messageBytes, canBatch }) {
+function takePacket(left, { messageBytes, canBatch }) {
     const overhead = canBatch ? MULTIPLE_OVERHEAD : NO_OVERHEAD;
     const room = {
         requestBytes: messageBytes - overhead.requestBytes - overhead.bytesEach,
@@ -103,24 +117,27 @@ function takePacket(reads, { messageBytes, canBatch }) {
     };
     const packet = [];
     do {
-        const last = reads.length - 1;
-        const [best, other] = room.replyBytes >= room.requestBytes ? [0, last] : [last, 0];
-        const read = takeWhatFits(reads, best, room) ?? takeWhatFits(reads, other, room);
+        const { front, back } = left;
+        const isReplyEmptier = room.replyBytes >= room.requestBytes;
+        const read =
+            takeWhatFits(left, isReplyEmptier ? front : back, room) ??
+            takeWhatFits(left, isReplyEmptier ? back : front, room);
         if (!read) {
             break;
         }
         packet.push(read);
         room.requestBytes -= read.requestBytes + overhead.bytesEach;
         room.replyBytes -= read.replyBytes + overhead.bytesEach;
-    } while (canBatch && reads.length > 0);
-    return packet.length > 0 ? packet : [takeOversized(reads)];
+    } while (canBatch && left.front <= left.back);
+    return packet.length > 0 ? packet : [takeOversized(left)];
 }
 
 function pack(reads, limits) {
     const replySurplus = (read) => read.replyBytes - read.requestBytes;
-    const left = [...reads].sort((a, b) => replySurplus(b) - replySurplus(a));
+    const sorted = [...reads].sort((a, b) => replySurplus(b) - replySurplus(a));
+    const left = { reads: sorted, front: 0, back: reads.length - 1 };
     const packets = [];
-    while (left.length > 0) {
+    while (left.front <= left.back) {
         packets.push(takePacket(left, limits));
     }
     return packets;
@@ -128,8 +145,13 @@ function pack(reads, limits) {
 
 function packInFewest(wholeReads, limits) {
     let fewest = null;
+    let packedCount = null;
     for (const gapBytes of GAP_LIMITS_BYTES) {
         const reads = wholeReads.flatMap((read) => splitAtGaps(read, gapBytes));
+        if (reads.length === packedCount) {
+            continue;
+        }
+        packedCount = reads.length;
         const packets = pack(reads, limits);
         if (!fewest || packets.length < fewest.length) {
             fewest = packets;
@@ -141,8 +163,17 @@ function packInFewest(wholeReads, limits) {
     return fewest;
 }
 
+function encodeRead({ segments, count }) {
+    return encodeReadTag({ path: encodeTagPath(segments), count });
+}
+
+// Each change of screen makes a new plan, in which what is no array is asked for as before.
+const wholeSymbolRequests = new WeakCache(({ segments }) => encodeRead({ segments, count: 1 }));
+
 function encodePacket(reads) {
-    const requests = reads.map(({ segments, count }) => encodeReadTag({ path: encodeTagPath(segments), count }));
+    const requests = reads.map((read) =>
+        read.first === null ? wholeSymbolRequests.get(read.symbol) : encodeRead(read),
+    );
     return requests.length === 1 ? requests[0] : encodeMultiple(requests);
 }
 

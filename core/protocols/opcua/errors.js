@@ -7,6 +7,8 @@ export const OPCUA_ERRORS = {
     opcuaGuidInvalid: 'After g= comes a GUID, such as 09087e75-8e5e-499b-954f-f2a9603db28a.',
     opcuaBytesInvalid: 'After b= comes Base64 text, such as M/RbKBsRVkePCePcx24oRA==.',
     opcuaUrlInvalid: 'An endpoint URL starts with opc.tcp:// and a host. Leave it empty if the server needs no path.',
+    opcuaUrlHasLogin:
+        'An endpoint URL cannot hold a login. Take it out, and enter the user and password in their own fields in the app or on the gateway.',
     opcuaFingerprintInvalid: 'A fingerprint is the SHA-256 of the certificate: 64 hexadecimal digits.',
 
     opcuaUrlRefused: 'The server does not know this endpoint URL. Copy it, with its path, from the server’s settings.',

@@ -80,7 +80,8 @@ export class ReadCycle {
 
     #takeValues(item, data, view, offset) {
         const results = this.#results;
-        for (const entry of item.entries) {
+        for (let index = 0; index < item.entries.length; index++) {
+            const entry = item.entries[index];
             const at = offset + entry.start - item.start;
             if (entry.numberType) {
                 results[entry.index] = { raw: entry.numberType.get(view, at) };

@@ -83,6 +83,22 @@ class RequestDraft {
 }
 
 /**
+ * Returns a function that gives the first of `drafts` with room for an item, if any. Drafts only fill up, so the search
+ * for each size goes on from where it last stopped.
+ */
+function roomFinder(drafts) {
+    const indexByByteCount = new Map();
+    return (item) => {
+        let index = indexByByteCount.get(item.byteCount) ?? 0;
+        while (index < drafts.length && !drafts[index].hasRoomFor(item)) {
+            index += 1;
+        }
+        indexByByteCount.set(item.byteCount, index);
+        return drafts[index];
+    };
+}
+
+/**
  * Packs entries into requests that keep within `limits`. An entry is a location, which is an item of its own if it is
  * `isolated`. No gap is read between two that have `avoidsGaps`.
  *
@@ -91,13 +107,14 @@ class RequestDraft {
 export function planReads(entries, limits) {
     const sorted = [...entries].sort(byPlace);
     const drafts = [];
+    const firstWithRoomFor = roomFinder(drafts);
     let draft = null;
     for (const item of sorted.map(itemOf)) {
         if (draft?.tryAdd(item)) {
             continue;
         }
         // An earlier request has room left if a long string ended it.
-        draft = drafts.find((earlier) => earlier.hasRoomFor(item));
+        draft = firstWithRoomFor(item);
         if (!draft?.tryAdd(item)) {
             draft = new RequestDraft(item, limits);
             drafts.push(draft);
