@@ -2,8 +2,8 @@ import net from 'node:net';
 import tls from 'node:tls';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-// Stands in for the native half of react-native-tcp-socket, under the library's own JavaScript. Import it before the
-// library. Whatever the host, it dials loopback.
+// Stands in for the native halves of react-native-tcp-socket and react-native-quick-base64, under the libraries' own
+// JavaScript. Import it before them. Whatever the host, it dials loopback.
 
 const streams = new Map();
 const tlsIds = new Set();
@@ -59,3 +59,5 @@ NativeModules.TcpSockets = {
     addListener: () => null,
     removeListeners: () => null,
 };
+
+NativeModules.QuickBase64 = { base64FromArrayBuffer: (buffer) => Buffer.from(buffer).toString('base64') };

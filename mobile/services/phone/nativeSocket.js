@@ -1,3 +1,4 @@
+import { fromByteArray } from 'react-native-quick-base64';
 import TcpSocket from 'react-native-tcp-socket';
 
 // Android ignores a destroy that comes before its connect thread has started, and the library takes no second one.
@@ -69,7 +70,8 @@ export function openNativeSocket({ isTls, ...options }, { onOpen, onData, onClos
     return {
         write(bytes) {
             if (state === 'open') {
-                lastWrite = new Promise((resolve) => socket.write(bytes, undefined, resolve));
+                // Given bytes, the library would make its base64 in JavaScript, which takes milliseconds a poll.
+                lastWrite = new Promise((resolve) => socket.write(fromByteArray(bytes), 'base64', resolve));
             }
         },
         close() {
