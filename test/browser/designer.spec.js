@@ -123,13 +123,23 @@ test('a Modbus device that is a PLC is saved as reading across gaps', async ({ d
 
 test('a LOGO! is saved with its TSAPs', async ({ designer }) => {
     await addDevice(designer, 'Siemens S7');
-    await button(designer, 'LOGO!').click();
+    await field(designer, 'Controller').selectOption({ label: 'LOGO!' });
     await field(designer, 'Remote TSAP').fill('03.01');
     await addTag(designer, { name: 'Level', address: 'VW0' });
 
     const [device] = JSON.parse(await download(button(designer, 'Save'))).devices;
 
     expect(device.options).toMatchObject({ localTsap: 0x0100, remoteTsap: 0x0301 });
+});
+
+test('another controller clears a LOGO!’s TSAPs', async ({ designer }) => {
+    await addDevice(designer, 'Siemens S7');
+    await field(designer, 'Controller').selectOption({ label: 'LOGO!' });
+
+    await field(designer, 'Controller').selectOption({ label: 'S7-300/400' });
+
+    await expect(field(designer, 'Slot')).toHaveValue('2');
+    await expect(field(designer, 'Remote TSAP')).toHaveValue('');
 });
 
 test('a row that was found stays while its name is typed over', async ({ designer }) => {

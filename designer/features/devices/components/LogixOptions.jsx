@@ -1,14 +1,12 @@
 import Field from '../../../components/Field';
-import Presets from './Presets';
-
-const PRESETS = { 'Logix in slot 0': { path: '1,0' }, Micro800: { path: '' } };
+import ControllerField from './ControllerField';
 
 export default function LogixOptions({ option, onChange }) {
     // An empty path is a path of its own, so the default must not show as its placeholder.
     const { value, fallback, ...path } = option('path');
     return (
         <>
-            <Presets presets={PRESETS} option={option} onChange={onChange} />
+            <ControllerField protocol="logix" option={option} onChange={onChange} />
             <Field
                 {...path}
                 value={value ?? fallback}

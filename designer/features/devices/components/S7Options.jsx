@@ -1,23 +1,22 @@
+import { formatTsap, parseTsap } from '@lineside/core/protocols/s7/tsapText.js';
 import Banner from '../../../components/Banner';
 import Columns from '../../../components/Columns';
 import Field from '../../../components/Field';
 import FieldNote from '../../../components/FieldNote';
 import NumberInput from '../../../components/NumberInput';
-import { readTsap, writeTsap } from '../utils/tsapText';
-import Presets from './Presets';
+import ControllerField from './ControllerField';
 
-const NO_TSAPS = { localTsap: undefined, remoteTsap: undefined };
-const PRESETS = {
-    '1200/1500': { rack: 0, slot: 1, ...NO_TSAPS },
-    '300/400': { rack: 0, slot: 2, ...NO_TSAPS },
-    'LOGO!': { localTsap: 0x0100, remoteTsap: 0x0200 },
-};
-const TSAP_INPUT = { control: NumberInput, read: readTsap, write: writeTsap, isMono: true };
+/** As in any number field, blank is undefined and other text stays text. */
+function readTsap(text) {
+    return parseTsap(text) ?? (text.trim() || undefined);
+}
+
+const TSAP_INPUT = { control: NumberInput, read: readTsap, write: formatTsap, isMono: true };
 
 export default function S7Options({ option, onChange }) {
     return (
         <>
-            <Presets presets={PRESETS} option={option} onChange={onChange} />
+            <ControllerField protocol="s7" option={option} onChange={onChange} />
             <Columns>
                 <Field {...option('rack')} control={NumberInput} />
                 <Field {...option('slot')} control={NumberInput} />

@@ -27,6 +27,12 @@ test('a login that is pasted with an address is dropped', () => {
     expect(withDeviceChanged(project, meter, { host: 'admin:p@ss@plc' }).devices[0].host).toBe('plc');
 });
 
+test('an @ in an endpoint’s path is no login', () => {
+    const options = { endpointUrl: 'opc.tcp://plc:4840/UA/Server@line4' };
+
+    expect(withDeviceChanged(project, meter, { options }).devices[0].options).toEqual(options);
+});
+
 test('a deleted device takes its tags with it', () => {
     expect(withoutDevice(project, 'meter')).toMatchObject({ devices: [{ id: 'drive' }], tags: [{ name: 'Speed' }] });
 });

@@ -1,10 +1,9 @@
+import { usesTsaps } from '@lineside/core/protocols/presets.js';
 import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
+import { formatTsap, parseTsap } from '@lineside/core/protocols/s7/tsapText.js';
 import * as z from 'zod';
 import { fieldSchemas } from './fieldSchemas';
-import { usesTsaps } from './presets';
 
-// As LOGO! Soft Comfort shows it, 02.00, or as other tools do, 0x0200.
-const TSAP = /^([0-9a-f]{2}\.[0-9a-f]{2}|(0x)?[0-9a-f]{4})$/i;
 const TSAP_OPTIONS = ['localTsap', 'remoteTsap'];
 // Both together must fit the secure store's 2 KB.
 const MAX_LOGIN_LENGTH = 200;
@@ -24,19 +23,19 @@ const FIRST_OPTIONS = {
 
 const NEW_CONNECTION = { name: '', protocol: 'modbus', host: '', port: PROTOCOLS.modbus.defaultPort, options: {} };
 
-function optionText([option, value]) {
-    if (!TSAP_OPTIONS.includes(option)) {
-        return [option, String(value)];
-    }
-    const digits = value.toString(16).toUpperCase().padStart(4, '0');
-    return [option, `${digits.slice(0, 2)}.${digits.slice(2)}`];
+/** Options as the form holds them: `[option, text]` for each. */
+export function optionTexts(options) {
+    return Object.entries(options).map(([option, value]) => [
+        option,
+        TSAP_OPTIONS.includes(option) ? formatTsap(value) : String(value),
+    ]);
 }
 
 /** The form's text for a saved connection, or for a new one if that is null. */
 export function formValuesOf(connection, login) {
     const { name, protocol, host, port, options } = connection ?? NEW_CONNECTION;
     const { preset = null, ...wayIn } = options;
-    const typed = Object.fromEntries(Object.entries(wayIn).map(optionText));
+    const typed = Object.fromEntries(optionTexts(wayIn));
     return { name, protocol, host, port: String(port), preset, options: { ...FIRST_OPTIONS, ...typed }, login };
 }
 
@@ -54,9 +53,8 @@ function optionFields({ protocol, preset }, t) {
     const { wholeNumber } = fieldSchemas(t);
     const tsap = z
         .string()
-        .trim()
-        .regex(TSAP, t('s7.tsapInvalid'))
-        .transform((text) => Number.parseInt(text.replace('.', ''), 16));
+        .refine((text) => parseTsap(text) !== null, t('s7.tsapInvalid'))
+        .transform(parseTsap);
     return {
         modbus: { unitId: wholeNumber },
         s7: usesTsaps(preset) ? { localTsap: tsap, remoteTsap: tsap } : { rack: wholeNumber, slot: wholeNumber },

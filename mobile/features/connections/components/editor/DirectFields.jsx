@@ -1,3 +1,4 @@
+import { PRESETS, usesTsaps } from '@lineside/core/protocols/presets.js';
 import { PROTOCOLS } from '@lineside/core/protocols/protocols.js';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import ChoiceField from '../../../../components/ChoiceField';
 import Columns from '../../../../components/Columns';
 import FormField from '../../../../components/FormField';
 import { ADDRESS_KEYBOARD } from '../../../../constants/keyboards';
-import { PRESETS, usesTsaps } from '../../utils/presets';
+import { optionTexts } from '../../utils/directForm';
 import AddressFields from './AddressFields';
 import CertificateRows from './CertificateRows';
 import OpcuaFields from './OpcuaFields';
@@ -27,7 +28,7 @@ export default function DirectFields({ isProtocolFixed }) {
 
     function applyPreset({ id = null, options = {} } = {}) {
         set('preset', id);
-        Object.entries(options).forEach(([option, text]) => set(`options.${option}`, text));
+        optionTexts(options).forEach(([option, text]) => set(`options.${option}`, text));
     }
 
     function handleProtocol(chosen) {
