@@ -1,5 +1,6 @@
 import net from 'node:net';
 import tls from 'node:tls';
+import { setResetOnClose } from './reset-on-close.js';
 
 function attach(stream, tcpSocket, { onData, onClose }) {
     stream.on('data', onData);
@@ -15,6 +16,7 @@ function attach(stream, tcpSocket, { onData, onClose }) {
             if (tcpSocket.connecting || stream.secureConnecting) {
                 stream.destroy();
             } else {
+                setResetOnClose(tcpSocket, false);
                 stream.destroySoon();
             }
         },
@@ -31,7 +33,11 @@ function attach(stream, tcpSocket, { onData, onClose }) {
 /** The `network` service on Node's sockets. */
 export const nodeNetwork = {
     connect({ host, port }, handlers) {
-        const socket = net.connect({ host, port, noDelay: true }, () => handlers.onOpen());
+        const socket = net.connect({ host, port, noDelay: true }, () => {
+            // Otherwise the system goes on sending a dead process's write, and delivers it when the network returns.
+            setResetOnClose(socket, true);
+            handlers.onOpen();
+        });
         return attach(socket, socket, handlers);
     },
 
