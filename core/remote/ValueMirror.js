@@ -83,19 +83,24 @@ export class ValueMirror {
 
     /** A poll frame names what changed, and vouches for the rest. */
     #takePoll({ polledDeviceId, ts, values }) {
-        const results = this.#polled.get(polledDeviceId) ?? new Map();
-        this.#polled.set(polledDeviceId, results);
+        const polled = this.#polled.get(polledDeviceId) ?? { places: new Map(), results: [], tags: [], trended: [] };
+        this.#polled.set(polledDeviceId, polled);
+        const { places, results } = polled;
         for (const entry of values) {
-            results.set(this.#tags.get(entry[0]), resultOf(entry));
-        }
-        const tags = [...results.keys()];
-        const stamp = this.#stampOf(ts);
-        this.table.apply(tags, [...results.values()], stamp);
-        for (const { id } of tags) {
-            if (this.trends.has(id)) {
-                this.trends.record(id, stamp.wallAt, this.table.get(id).value);
+            const place = places.get(entry[0]) ?? results.length;
+            if (place === results.length) {
+                places.set(entry[0], place);
             }
+            results[place] = resultOf(entry);
         }
+        // The table is quickest with the same list of tags each time.
+        if (polled.tags.length < results.length) {
+            polled.tags = [...places.keys()].map((tagId) => this.#tags.get(tagId));
+            polled.trended = polled.tags.filter(({ id }) => this.trends.has(id));
+        }
+        const stamp = this.#stampOf(ts);
+        this.table.apply(polled.tags, results, stamp);
+        polled.trended.forEach(({ id }) => this.trends.record(id, stamp.wallAt, this.table.get(id).value));
     }
 
     /** The gateway's history takes the place of ours from its first sample on. */

@@ -87,11 +87,11 @@ export class CommandsService {
             return refused(remoteError('gatewayStorageFailed'));
         }
         const { result, wonIds } = await this.#acknowledge(phone, message);
-        const isLost = (_number, index) => wonIds?.has(events[index].id) === false;
-        const lost = new Set(numbers.filter(isLost));
-        const others = numbers.filter((number) => !lost.has(number));
+        const cameSecond = events.map((event) => result === CONFIRMED && !wonIds.has(event.id));
+        const late = numbers.filter((_number, index) => cameSecond[index]);
+        const others = numbers.filter((_number, index) => !cameSecond[index]);
         this.#audit.finish(others, result);
-        this.#audit.finish([...lost], SOMEONE_WAS_FIRST);
+        this.#audit.finish(late, SOMEONE_WAS_FIRST);
         return result;
     }
 

@@ -99,7 +99,8 @@ export class PhoneListenerService {
         this.#webSockets.handleUpgrade(request, socket, head, (webSocket) => {
             this.#clock.clearTimeout(this.#ticketTimers.get(socket));
             // A tunnel's stream has no address.
-            this.#phones.admit({ socket: webSocket, claims, way: socket.remoteAddress ? 'host' : 'relay' });
+            const way = socket.remoteAddress ? 'host' : 'relay';
+            this.#phones.admit({ socket: webSocket, stream: socket, claims, way });
         });
     }
 }

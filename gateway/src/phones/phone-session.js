@@ -20,6 +20,7 @@ const logger = new Logger('Phones');
 /** One phone's socket. Whatever goes wrong with it ends this socket alone. */
 export class PhoneSession {
     #socket;
+    #stream;
     #clock;
     #services;
     #onEnd;
@@ -39,12 +40,13 @@ export class PhoneSession {
 
     isOpen = true;
 
-    constructor({ socket, claims, way, clock, services, onEnd }) {
+    constructor({ socket, stream, claims, way, clock, services, onEnd }) {
         this.claims = claims;
         this.way = way;
         this.connectedAt = clock.wallNow();
         this.holds = new Holds(clock, (hold, reason) => services.commands.release(this, hold, reason));
         this.#socket = socket;
+        this.#stream = stream;
         this.#clock = clock;
         this.#services = services;
         this.#onEnd = onEnd;
@@ -164,10 +166,13 @@ export class PhoneSession {
     /** What the confirming read found goes first, so that the phone never shows "confirmed" beside the old value. */
     async #write(message) {
         const result = await this.#services.commands.write(this, message);
+        // A second TLS write would wait for the next turn, which comes only once the outcome is on the disk.
+        this.#stream.cork();
         if (result.outcome !== 'refused' && this.#subscription?.tagIds.has(message.tagId)) {
             this.#services.plants.running.feed.readingsOf([message.tagId]).forEach((reading) => this.send(reading));
         }
         this.send({ type: 'result', id: message.id, ...result });
+        this.#stream.uncork();
     }
 
     async #acknowledge(message) {

@@ -24,6 +24,7 @@ export class PhonesService {
     #sessionServices;
     #checkTimer = null;
     #helloTimer = null;
+    #hasPaceChanged = false;
 
     sessions = new Set();
 
@@ -34,6 +35,8 @@ export class PhonesService {
         this.#sessionServices = { plants, journal, tickets, commands };
         plants.on('project', () => this.#handleNewProject());
         plants.on('change', () => this.#handlePlantChange());
+        // A gateway that is too busy has another pace in each cycle. To tell of each at once would double its frames.
+        plants.on('pace', () => (this.#hasPaceChanged = true));
         enrolment.on('change', () => this.#handleEnrolmentChange());
         journal.on('change', () => this.sessions.forEach((session) => session.noteAlarmChange()));
     }
@@ -48,11 +51,11 @@ export class PhonesService {
         this.sessions.forEach((session) => session.close(CLOSE_CODES.gatewayStopped));
     }
 
-    /** Takes over a WebSocket whose ticket was good. `way` is 'host' or 'relay'. */
-    admit({ socket, claims, way }) {
+    /** Takes over a WebSocket whose ticket was good, and the TLS `stream` under it. `way` is 'host' or 'relay'. */
+    admit({ socket, stream, claims, way }) {
         const onEnd = () => this.sessions.delete(session);
         const services = this.#sessionServices;
-        const session = new PhoneSession({ socket, claims, way, clock: this.#clock, services, onEnd });
+        const session = new PhoneSession({ socket, stream, claims, way, clock: this.#clock, services, onEnd });
         this.sessions.add(session);
         this.#sayHello([session]);
     }
@@ -76,6 +79,10 @@ export class PhonesService {
 
     #checkAll() {
         this.sessions.forEach((session) => session.check());
+        if (this.#hasPaceChanged) {
+            this.#hasPaceChanged = false;
+            this.#sayHelloSoon();
+        }
         this.#checkTimer = this.#clock.setTimeout(() => this.#checkAll(), CHECK_INTERVAL_MS);
     }
 

@@ -17,7 +17,8 @@ const REMOTE_CONTROL = 'isRemoteControlOn';
 /**
  * Runs the installed project, whether or not a phone is connected.
  *
- * Events: `project` (another one runs now) and `change` (anything else that a `hello` tells).
+ * Events: `project` (another one runs now), `pace` (an online device's cycles take another time) and `change` (anything
+ * else that a `hello` tells).
  */
 @Injectable()
 @Dependencies(SETTINGS, PLATFORM, DatabaseService, JournalService, OpcuaAccessService)
@@ -87,15 +88,13 @@ export class PlantService extends EventEmitter {
         return problems;
     }
 
-    /** Off takes effect even if it cannot be stored, and on only once it is. */
+    /** Off takes effect at once, whatever the disk does. On takes effect once it is stored. */
     async setRemoteControl(isOn) {
-        try {
-            await this.#database.save(REMOTE_CONTROL, isOn);
-            this.isRemoteControlOn = isOn;
-        } finally {
-            this.isRemoteControlOn &&= isOn;
-            this.emit('change');
+        if (!isOn) {
+            this.#switchRemoteControl(false);
         }
+        await this.#database.save(REMOTE_CONTROL, isOn);
+        this.#switchRemoteControl(isOn);
     }
 
     /** Stores a new login or trusted certificate for an OPC UA device of the project, and connects with it. */
@@ -105,6 +104,11 @@ export class PlantService extends EventEmitter {
         await this.#opcua.change(device, changes);
         await this.#opcua.pin(device);
         plant.reconnect(deviceId);
+    }
+
+    #switchRemoteControl(isOn) {
+        this.isRemoteControlOn = isOn;
+        this.emit('change');
     }
 
     async #install(text) {
@@ -128,7 +132,12 @@ export class PlantService extends EventEmitter {
             pollMs: this.pollMs,
             loadCredentials: (device) => this.#opcua.loadCredentials(device),
         });
-        plant.on('status', () => this.emit('change'));
+        const states = new Map();
+        plant.on('status', ({ state }, deviceId) => {
+            const isStillOnline = state === 'online' && states.get(deviceId) === 'online';
+            states.set(deviceId, state);
+            this.emit(isStillOnline ? 'pace' : 'change');
+        });
         plant.on('owedReleases', () => this.emit('change'));
         plant.on('storageError', (error) => this.#noteStorageError(error));
 
