@@ -2,10 +2,10 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { LIMITS } from '@lineside/core/project/schema.js';
-import { ENCODINGS, usualEncodingOf } from '@lineside/designer/features/tag-import/files/encodings.js';
+import { ENCODINGS } from '@lineside/designer/features/tag-import/files/encodings.js';
 import { openTagFile } from '@lineside/designer/features/tag-import/files/openTagFile.js';
 import { MAP_FIELDS } from '@lineside/designer/features/tag-import/formats/modbus/mapColumns.js';
-import { FileRefusal } from '@lineside/designer/features/tag-import/reading/errors.js';
+import { EncodingRefusal, FileRefusal } from '@lineside/designer/features/tag-import/reading/errors.js';
 import { checkFileSize } from '@lineside/designer/features/tag-import/reading/limits.js';
 import { readTagList } from '@lineside/designer/features/tag-import/reading/readTagList.js';
 import { takesDeviceWordOrder, TYPE_CHOICES } from '@lineside/designer/features/tag-import/reading/typeChoices.js';
@@ -92,6 +92,18 @@ function describeQuestion({ id, label, isColumn, options }) {
     return [isColumn ? `Which column is “${label}”?` : label, ...answers].join('\n');
 }
 
+async function openFile(name, chosenEncoding) {
+    try {
+        return await openTagFile(await readBytes(name), { name, chosenEncoding });
+    } catch (error) {
+        if (!(error instanceof EncodingRefusal)) {
+            throw error;
+        }
+        const options = Object.entries(ENCODINGS).map(([value, label]) => ({ value, label }));
+        throw new OptionsError(describeQuestion({ id: 'encoding', label: error.message, options }));
+    }
+}
+
 /** What the dialog would show beside the preview. */
 function notesOn({ format, questions, unknownTypes, entries, textToCheck }) {
     const columns = questions
@@ -120,9 +132,7 @@ async function main() {
         throw new OptionsError(`--encoding is one of: ${Object.keys(ENCODINGS).join(', ')}.`);
     }
     const answers = answersOf(values);
-    const [fileName] = positionals;
-    const file = await openTagFile(await readBytes(fileName), values.encoding ?? usualEncodingOf(fileName));
-    const list = readTagList(file, answers);
+    const list = readTagList(await openFile(positionals[0], values.encoding), answers);
     if (list.isWaiting) {
         const open = list.questions.filter(({ isOpen }) => isOpen).map(describeQuestion);
         throw new OptionsError(

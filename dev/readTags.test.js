@@ -38,6 +38,19 @@ test('--type says what an unknown type is', () => {
     expect(tags).toContainEqual(expect.objectContaining({ name: 'Pulses', dataType: 'uint32' }));
 });
 
+test('a file in a code page fails, and names the encodings', () => {
+    expect(readTags('code-page.csv')).toMatchObject({
+        status: 2,
+        stderr: expect.stringMatching(/line 1 is not UTF-8.*--encoding windows-1252/s),
+    });
+});
+
+test('--encoding reads a code page', () => {
+    const { tags } = JSON.parse(readTags('code-page.csv', '--encoding', 'windows-1252').stdout);
+
+    expect(tags).toMatchObject([{ name: 'Rezept', length: 20 }]);
+});
+
 test('a misspelt answer fails, and lists the choices', () => {
     expect(readTags('meter-map.csv', '--addresses', 'ofsets')).toMatchObject({
         status: 1,

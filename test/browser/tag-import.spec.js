@@ -99,6 +99,15 @@ test('another code page can be chosen in the preview', async ({ designer }) => {
     await expect(field(dialog, 'Import Siłownik')).toBeChecked();
 });
 
+test('a file whose header is in a code page asks for its encoding first', async ({ designer }) => {
+    const dialog = await pickList(designer, 'code-page.csv');
+
+    await field(dialog, 'Encoding').selectOption({ label: 'Western European' });
+    await button(dialog, 'Continue').click();
+
+    await expect(dialog.getByRole('row', { name: /Rezept/ })).toContainText('string[20]');
+});
+
 test('tags that are exported, edited and imported again keep their bindings', async ({ designer }) => {
     const skid = {
         tags: [{ name: 'Speed', address: '40001' }],

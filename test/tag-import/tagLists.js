@@ -18,8 +18,9 @@ export function workbookOf(sheets) {
 }
 
 /** Reads text or bytes. Adds the list's `tags`, a `tag` and a skipped row's `reason` by name, and the `open` questions. */
-export async function read(content, answers, encoding) {
-    const list = readTagList(await openTagFile(new Uint8Array(Buffer.from(content)), encoding), answers);
+export async function read(content, answers, chosenEncoding) {
+    const file = await openTagFile(new Uint8Array(Buffer.from(content)), { name: 'tags', chosenEncoding });
+    const list = readTagList(file, answers);
     const tags = list.entries.map(({ tag }) => tag);
     return {
         ...list,

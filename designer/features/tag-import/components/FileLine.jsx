@@ -6,7 +6,7 @@ export default function FileLine({ tagList: { picked, list } }) {
         <p className={styles.fileLine}>
             <FileSpreadsheet size={16} />
             <span className="oneLine">{picked.name}</span>
-            {list.format && <span className="secondary">{list.format.title}</span>}
+            {list?.format && <span className="secondary">{list.format.title}</span>}
         </p>
     );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import useTagList from '../hooks/useTagList.js';
+import EncodingStep from './EncodingStep';
 import FileStep from './FileStep';
 import PreviewStep from './PreviewStep';
 import QuestionsStep from './QuestionsStep';
@@ -9,15 +10,26 @@ export default function ImportDialog({ onClose }) {
     const [step, setStep] = useState('file');
     const { list } = tagList;
 
-    async function handleFile(picked) {
-        const opened = await tagList.open(picked);
+    function showOpened(opened) {
         if (opened) {
             setStep(opened.isWaiting ? 'questions' : 'preview');
         }
     }
 
+    if (tagList.needsEncoding) {
+        return (
+            <EncodingStep
+                tagList={tagList}
+                onBack={tagList.forget}
+                onNext={(encoding) => tagList.chooseEncoding(encoding).then(showOpened)}
+                onClose={onClose}
+            />
+        );
+    }
     if (step === 'file' || !list) {
-        return <FileStep tagList={tagList} onFile={handleFile} onClose={onClose} />;
+        return (
+            <FileStep tagList={tagList} onFile={(picked) => tagList.open(picked).then(showOpened)} onClose={onClose} />
+        );
     }
     if (step === 'questions' || list.isWaiting) {
         return (

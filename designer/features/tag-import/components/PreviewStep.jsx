@@ -1,3 +1,4 @@
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import { edit } from '../../../services/projectStore';
@@ -24,7 +25,8 @@ function summaryOf(rows) {
 }
 
 export default function PreviewStep({ tagList, onBack, onClose }) {
-    const plan = useImportPlan(tagList.list);
+    const { file, list, chooseEncoding } = tagList;
+    const plan = useImportPlan(list);
     const { chosenRows, targets, obstacle } = plan;
 
     function handleImport() {
@@ -66,11 +68,17 @@ export default function PreviewStep({ tagList, onBack, onClose }) {
                             key={target.source.key}
                             target={target}
                             isOneOfSeveral={targets.length > 1}
-                            wordOrderHint={tagList.list.format.wordOrderHint}
+                            wordOrderHint={list.format.wordOrderHint}
                             onChoose={(choice) => plan.chooseForSource(target.source, choice)}
                         />
                     ))}
-                    <EncodingField tagList={tagList} />
+                    {file.encoding && <EncodingField value={file.encoding} onChange={chooseEncoding} />}
+                    {list.textToCheck && (
+                        <Banner
+                            tone="warning"
+                            message={`If “${list.textToCheck}” is misspelt, choose another encoding.`}
+                        />
+                    )}
                     <UnknownTypes tagList={tagList} />
                     <p className={styles.advice}>
                         Only a writable tag can be bound to a switch, button or input. A box in the table’s header sets

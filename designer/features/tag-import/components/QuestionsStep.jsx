@@ -4,6 +4,7 @@ import Dialog from '../../../components/Dialog';
 import Field from '../../../components/Field';
 import Select from '../../../components/Select';
 import { counted } from '../../../utils/words';
+import EncodingField from './EncodingField';
 import FileLine from './FileLine';
 import styles from './steps.module.css';
 
@@ -31,7 +32,8 @@ function Question({ question: { label, options, answer, isOptional }, onAnswer }
 }
 
 export default function QuestionsStep({ tagList, onBack, onNext, onClose }) {
-    const { questions, isWaiting } = tagList.list;
+    const { file, list, chooseEncoding } = tagList;
+    const { questions, isWaiting } = list;
     const columns = questions.filter(({ isColumn }) => isColumn);
     const openCount = questions.filter(({ isOpen }) => isOpen).length;
 
@@ -63,6 +65,9 @@ export default function QuestionsStep({ tagList, onBack, onNext, onClose }) {
             <div className={styles.questions}>
                 <section>
                     {questions.filter(({ id }) => id === 'sheet').map(renderQuestion)}
+                    {columns.length > 0 && file.encoding && (
+                        <EncodingField value={file.encoding} onChange={chooseEncoding} />
+                    )}
                     {columns.length > 0 && (
                         <div className={styles.matches}>
                             <div className={`${styles.match} sectionLabel`}>

@@ -2,7 +2,7 @@ export const WESTERN_CODE_PAGE = 'windows-1252';
 
 /** What a person can choose. A byte-order mark overrules the choice. */
 export const ENCODINGS = {
-    'utf-8': 'Unicode',
+    'utf-8': 'Unicode (UTF-8)',
     [WESTERN_CODE_PAGE]: 'Western European',
     'windows-1250': 'Central European',
     'windows-1251': 'Cyrillic',

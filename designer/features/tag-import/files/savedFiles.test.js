@@ -1,7 +1,6 @@
 import { fixture, read, workbookOf } from '@lineside/test/tag-import/tagLists.js';
-import { zipSync } from 'fflate';
 import Papa from 'papaparse';
-import { MAX_FILE_MEGABYTES, MAX_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../reading/limits.js';
+import { MAX_FILE_MEGABYTES, MAX_ROWS, MEGABYTE } from '../reading/limits.js';
 
 const ANSWERS = { addresses: 'offsets', factor: 'multiplies', area: 'holdingRegister', textLength: 'registers' };
 const TIA_HEADER = 'Name,Data Type,Logical Address,Comment';
@@ -60,8 +59,22 @@ describe.each([
 describe('text', () => {
     const CYRILLIC = Buffer.from(`${TIA_HEADER}\n\xcd\xe0\xf1\xee\xf1,Bool,%M0.0`, 'latin1');
 
-    test('a name in another code page is skipped as garbled', async () => {
-        expect((await read(CYRILLIC)).skipped[0].reason).toMatch(/garbled. Choose the file’s encoding/);
+    const GARBLED_ROWS = [
+        ['a name', CYRILLIC],
+        ['an address', Buffer.from('name,address,type\nLevel,ns=3;s=Füllstand,float32', 'latin1')],
+        ['a device', Buffer.from('name,address,type,device\nLevel,MW2,int16,Kühler', 'latin1')],
+    ];
+
+    test('a header in a code page asks for the encoding', async () => {
+        await expect(read(fixture('code-page.csv'))).rejects.toThrow('“L\ufffdnge” in line 1 is not UTF-8');
+    });
+
+    test.each(GARBLED_ROWS)('%s in a code page asks for the encoding', async (_what, bytes) => {
+        await expect(read(bytes)).rejects.toThrow(/line 2 is not UTF-8. Choose the encoding/);
+    });
+
+    test.each(GARBLED_ROWS)('%s that the chosen encoding garbles is skipped', async (_what, bytes) => {
+        expect((await read(bytes, {}, 'utf-8')).skipped[0].reason).toMatch(/garbled. Choose the file’s encoding/);
     });
 
     test('a chosen code page is used', async () => {
@@ -110,10 +123,4 @@ test.each([
     ['too many bytes', () => Buffer.alloc(MAX_FILE_MEGABYTES * MEGABYTE + 1), /larger than 50 MB/],
 ])('%s is refused, with the cause', async (_what, contentOf, cause) => {
     await expect(read(await contentOf())).rejects.toThrow(cause);
-});
-
-test('a workbook that would unpack to too much is refused', async () => {
-    const archive = zipSync({ 'xl/workbook.xml': new Uint8Array(MAX_UNPACKED_MEGABYTES * MEGABYTE + 1) }, { level: 1 });
-
-    await expect(read(archive)).rejects.toThrow(/unpacks to more than/);
 });

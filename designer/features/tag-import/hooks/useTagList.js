@@ -1,19 +1,19 @@
 import { useRef, useState } from 'react';
-import { usualEncodingOf } from '../files/encodings.js';
 import { openTagFile } from '../files/openTagFile.js';
-import { FileRefusal } from '../reading/errors.js';
+import { EncodingRefusal, FileRefusal } from '../reading/errors.js';
 import { checkFileSize } from '../reading/limits.js';
 import { readTagList } from '../reading/readTagList.js';
 
-async function openPicked(picked, encoding = usualEncodingOf(picked.name)) {
+async function openPicked(picked, chosenEncoding) {
     checkFileSize(picked.size);
-    return openTagFile(new Uint8Array(await picked.arrayBuffer()), encoding);
+    return openTagFile(new Uint8Array(await picked.arrayBuffer()), { name: picked.name, chosenEncoding });
 }
 
 function refusalOf(picked, error) {
     const isExpected = error instanceof FileRefusal;
     return {
         picked,
+        needsEncoding: error instanceof EncodingRefusal,
         refusal: isExpected ? error.message : `It could not be read (${error.message}). Choose it again.`,
     };
 }
@@ -53,8 +53,8 @@ export default function useTagList() {
     }
 
     function chooseEncoding(encoding) {
-        open(state.picked, { encoding, answers: state.answers });
+        return open(state.picked, { encoding, answers: state.answers });
     }
 
-    return { ...state, open, answer, chooseEncoding };
+    return { ...state, open, answer, chooseEncoding, forget: () => setState({}) };
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@lineside/core/project/schema.js';
 import { FileRefusal, RowRefusal } from './errors.js';
-import { tagOfStated } from './statedFields.js';
+import { refuseGarbled, tagOfStated } from './statedFields.js';
 import { fieldsOfTypeChoice } from './typeChoices.js';
 
 const OVERLONG = 'This row has more cells than the header. Put quotation marks around text that holds the separator.';
@@ -78,6 +78,7 @@ export class Reading {
 
     /** Takes a tag, or refuses its row. `stated` holds only what the file says of the tag. */
     add({ line, protocol, device = '' }, stated) {
+        refuseGarbled([stated.name, stated.address, stated.unit, device]);
         const tag = tagOfStated(stated, protocol);
         const source = this.#sourceOf(device, protocol);
         const key = `${source.key}\n${tag.name}`;

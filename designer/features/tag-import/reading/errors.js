@@ -7,3 +7,8 @@ export class FileRefusal extends Error {
 export class RowRefusal extends Error {
     name = 'RowRefusal';
 }
+
+/** The file is not in the encoding that was assumed, so a person has to choose one. */
+export class EncodingRefusal extends FileRefusal {
+    name = 'EncodingRefusal';
+}

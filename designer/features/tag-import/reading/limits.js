@@ -4,6 +4,7 @@ export const MAX_FILE_MEGABYTES = 50;
 export const MAX_UNPACKED_MEGABYTES = 100;
 // More than a project holds, so that the tags of a large controller can be chosen in the preview.
 export const MAX_ROWS = 100000;
+export const MAX_WORKBOOK_CELLS = 10000000;
 
 export const MEGABYTE = 1024 * 1024;
 

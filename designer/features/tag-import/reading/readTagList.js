@@ -54,9 +54,12 @@ function readFile(file, reading) {
     return chosen?.format;
 }
 
-/** A name or unit that would read otherwise in another code page, for a person to check. ° is the same in all. */
+/** Text that would read otherwise in another code page, for a person to check. ° is the same in all. */
 function codePageSample({ entries, skipped }) {
-    const texts = [...entries.flatMap(({ tag }) => [tag.name, tag.unit]), ...skipped.map(({ name }) => name)];
+    const texts = [
+        ...entries.flatMap(({ tag }) => [tag.name, tag.address, tag.unit]),
+        ...skipped.map(({ name }) => name),
+    ];
     return texts.find((text) => /[^\s -~°]/.test(text));
 }
 

@@ -24,12 +24,15 @@ export function withStated(tag, stated) {
     return merged;
 }
 
+export function refuseGarbled(texts) {
+    const mangled = texts.find((text = '') => MANGLED.test(text));
+    if (mangled) {
+        throw new RowRefusal(`“${mangled}” is garbled. Choose the file’s encoding, or correct the text in the file.`);
+    }
+}
+
 /** A new tag's fields, without ids and with every default. Refuses what a project would refuse. */
 export function tagOfStated(stated, protocol) {
-    const mangled = [stated.name, stated.unit ?? ''].find((text) => MANGLED.test(text));
-    if (mangled) {
-        throw new RowRefusal(`“${mangled}” is garbled. Choose the file’s encoding, or save the file as UTF-8.`);
-    }
     const { data: tag, error } = fieldsSchema.safeParse(withStated({}, stated), { reportInput: true });
     if (error) {
         const [issue] = error.issues;

@@ -51,6 +51,12 @@ test.each([
     ['Line.Recipe.DATA/40,String,1,RO', { address: 'Line.Recipe', length: 40 }],
     ['"DB2,I6",Default,1,RO', { address: 'DB2.DBW6', dataType: 'int16' }],
     ['"DB2,B6.5",Boolean,1,RO', { address: 'DB2.DBX6.5' }],
+    ['"DB2,B6.5",Default,1,RO', { address: 'DB2.DBX6.5', dataType: 'bool' }],
+    ['"DB2,LREAL8",Double,1,RO', { address: 'DB2.DBB8', dataType: 'float64' }],
+    ['DB2.STRING0.20,String,1,RO', { address: 'DB2.DBB0', length: 20 }],
+    ['Line.Recipe.Data,String,1,RO', { address: 'Line.Recipe' }],
+    ['Line.Flags.[3],Boolean,1,RO', { address: 'Line.Flags.3' }],
+    ['"Line.Grid [1, 3] . 3",Boolean,1,RO', { address: 'Line.Grid[1,3].3' }],
     ['DB2.DBD8,Float,1,RO', { address: 'DB2.DBD8', dataType: 'float32' }],
 ])('the row %s is read', async (cells, tag) => {
     expect((await readRow(cells)).tag.A).toMatchObject(tag);
@@ -59,6 +65,9 @@ test.each([
 test.each([
     ['"DB1,W4.3",Boolean,1,RO', /bit of a word/],
     ['"DB1,REAL4",DWord,1,RO', /does not agree/],
+    ['Line.Counts{10},Long,1,RO', /is an array/],
+    ['Line.Bytes/16,String,1,RO', /numbers as text/],
+    ['Line.Timer.ACC,DWord,1,RO', /DINT .* or UDINT/],
     ['400001,BCD,1,RO', /BCD cannot be shown/],
     ['400001,Default,1,RO', /leaves its type to Kepware/],
     ['400100.10L,String,1,RO', /low byte first/],
@@ -69,4 +78,14 @@ test.each([
 
 test('addresses that only happen to be valid Logix names lead to a question', async () => {
     expect((await readRow('K0001,Word,1,R/W')).open).toEqual(['protocol']);
+});
+
+test('AI0 is not taken for an output, since an S7-200’s analog input is written the same', async () => {
+    expect((await readRow('AI0,Short,1,RO', { protocol: 's7' })).reason.A).toMatch(/analog input/);
+});
+
+test('a Logix DWord takes the type that a person gives it', async () => {
+    const { tag } = await readRow('Line.Timer.ACC,DWord,1,RO', { types: new Map([['DWord', 'int32']]) });
+
+    expect(tag.A.dataType).toBe('int32');
 });

@@ -6,7 +6,7 @@ import { linearScaling, SCALING_FIELDS } from '../../reading/linearScaling.js';
 import { numberReader } from '../../reading/numbers.js';
 import { findRecords, keyOf } from '../../reading/table.js';
 import { s7Writable } from '../siemens/s7Fields.js';
-import { PLACE_READERS } from './kepwareAddresses.js';
+import { IS_ARRAY, PLACE_READERS } from './kepwareAddresses.js';
 
 const TITLES = {
     name: /^tagname$/,
@@ -36,12 +36,20 @@ const TYPES = new Map([
     ['string', 'string'],
 ]);
 
-function placeOf({ address, dataType: typeText }, protocol) {
+// Kepware converts a controller's type to the row's, and a tag of ours must have the controller's own.
+const UNCLEAR_LOGIX_TYPES = {
+    uint8: 'SINT (int8) or USINT (uint8)',
+    uint16: 'INT (int16) or UINT (uint16)',
+    uint32: 'DINT (int32) or UDINT (uint32)',
+    float64: 'LINT (int64) or LREAL (float64)',
+};
+
+function placeOf({ address, dataType: typeText }, protocol, reading) {
     if (address === '') {
         throw new RowRefusal('This row has no address. Give it one.');
     }
     if (/array$/i.test(typeText)) {
-        throw new RowRefusal('This is an array. List the elements that you need as tags of their own.');
+        throw new RowRefusal(IS_ARRAY);
     }
     const dataType = TYPES.get(typeText.toLowerCase());
     if (!dataType && !/^(default)?$/i.test(typeText)) {
@@ -50,6 +58,10 @@ function placeOf({ address, dataType: typeText }, protocol) {
     const place = PLACE_READERS[protocol](address, dataType);
     if (!place.dataType) {
         throw new RowRefusal('This row leaves its type to Kepware. Give it one, such as Word or Float.');
+    }
+    if (protocol === 'logix' && dataType in UNCLEAR_LOGIX_TYPES) {
+        const reason = `In the controller this can be ${UNCLEAR_LOGIX_TYPES[dataType]}. Say which type “${typeText}” stands for.`;
+        return { ...place, dataType: reading.typeGivenTo(typeText, reason).dataType };
     }
     return place;
 }
@@ -84,7 +96,7 @@ export const kepwareCsv = {
         const protocol = askProtocol(records, reading);
         const numberIn = numberReader({ records, fields: SCALING_FIELDS, separator }, reading);
         reading.eachRow(records, (record) => {
-            const place = placeOf(record, protocol);
+            const place = placeOf(record, protocol, reading);
             reading.add(
                 { line: record.line, protocol },
                 {

@@ -45,7 +45,7 @@ function typeOf(record, map, reading) {
     if (type && !sizeCastsDoubt(text, type.dataType, size)) {
         return type;
     }
-    const name = text.toLowerCase() || 'no type';
+    const name = text.toLowerCase() || '(empty)';
     const unknown = size === '' ? name : `${name}, size ${size}`;
     return reading.typeGivenTo(
         unknown,
