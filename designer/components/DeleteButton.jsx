@@ -11,6 +11,7 @@ const USUAL_CONSEQUENCE = 'Still in use in these places, which will be listed as
 /** Deletes at once, unless `findUses(project)` gives places: then it shows them, and asks. */
 export default function DeleteButton({
     what,
+    name,
     findUses,
     consequence = USUAL_CONSEQUENCE,
     onDelete,
@@ -38,7 +39,7 @@ export default function DeleteButton({
             <Trigger icon={Trash} label={`Delete ${what}`} disabled={disabled} onClick={handleClick} />
             {uses.length > 0 && (
                 <Dialog
-                    title={`Delete ${what}?`}
+                    title={name ? `Delete ${what} “${name}”?` : `Delete ${what}?`}
                     onClose={close}
                     actions={
                         <>

@@ -54,13 +54,22 @@ export async function canvasPoint(page, { x, y }) {
     return { x: corner.x + x, y: corner.y + y };
 }
 
+/** Runs in the page. For a moment after a drag, dnd-kit stops every click at the document. */
+function takesClicks() {
+    let hasArrived = false;
+    document.head.onclick = () => {
+        hasArrived = true;
+    };
+    document.head.click();
+    return hasArrived;
+}
+
 export async function drag(page, from, to) {
     await page.mouse.move(from.x, from.y);
     await page.mouse.down();
     await page.mouse.move(to.x, to.y, { steps: 8 });
     await page.mouse.up();
-    // dnd-kit swallows clicks until a 50 ms timer of the page's has run, and this one is set after it.
-    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
+    await page.waitForFunction(takesClicks);
 }
 
 export async function dragBy(locator, { x, y }) {

@@ -40,6 +40,7 @@ export default function DeviceInspector({ device }) {
             actions={
                 <DeleteButton
                     what="device"
+                    name={value.name}
                     consequence="Its tags are deleted with it. Elements and alarms that use them will be listed as problems."
                     findUses={(project) => usesOf(project, device)}
                     onDelete={() => edit((project) => withoutDevice(project, device.id))}

@@ -34,7 +34,7 @@ export default function ValuesPanel({ bound, plant, quality, onQuality }) {
         return (
             <div key={tag.id} className={styles.tag}>
                 <label className={styles.value}>
-                    <span className="oneLine">
+                    <span className={styles.name}>
                         {tag.name} <span className="secondary">{tag.unit}</span>
                     </span>
                     <ValueControl tag={tag} label={tag.name} value={value} onChange={setValue} />

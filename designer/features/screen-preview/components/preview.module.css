@@ -71,3 +71,7 @@
     justify-self: end;
     text-align: end;
 }
+
+.name {
+    overflow-wrap: anywhere;
+}

@@ -1,3 +1,4 @@
+import { isNumeric } from '@lineside/core/project/dataTypes.js';
 import Banner from '../../../components/Banner';
 import Checkbox from '../../../components/Checkbox';
 import Choices from '../../../components/Choices';
@@ -29,7 +30,8 @@ export default function ElementInspector({ draft, screen, project }) {
     const { value: element, faults } = checkElement(draft, project);
     const field = fieldsOf(draft, faults, (changes) => changeElement(draft.id, changes), element);
     const hint = layoutHint(element, screen);
-    const usualLabel = (tagOf(project, element.tagId) ?? byId(project.screens).get(element.targetScreenId))?.name;
+    const tag = tagOf(project, element.tagId);
+    const usualLabel = (tag ?? byId(project.screens).get(element.targetScreenId))?.name;
     // An opened file can have a wrong value in a field that this kind does not use.
     const has = (name) => [...BOX_FIELDS, ...KINDS[element.kind].fields].includes(name) || name in faults;
     const numbers = (...names) => (
@@ -55,7 +57,7 @@ export default function ElementInspector({ draft, screen, project }) {
                 <Field {...field('targetScreenId')} control={Select} options={namedChoices(project.screens)} />
             )}
             <Field {...field('label')} fallback={usualLabel} />
-            {has('format') && (element.tagId || faults.format) && (
+            {has('format') && (isNumeric(tag?.dataType) || faults.format) && (
                 <Field {...field('format')} fallback="Automatic" hint="0 shows whole numbers, and 0.00 two decimals." />
             )}
             {numbers('min', 'max')}

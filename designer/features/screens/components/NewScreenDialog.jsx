@@ -7,24 +7,25 @@ import Dialog from '../../../components/Dialog';
 import Field from '../../../components/Field';
 import { nearestSize, SIZE_CHOICES, sizeNamed } from '../../../constants/screenSizes';
 import useProject from '../../../hooks/useProject';
-import { tagOf } from '../../../utils/checks';
+import { checkScreen, tagOf } from '../../../utils/checks';
 import { counted, unusedName } from '../../../utils/words';
 import { addScreens } from '../services/screenCommands';
 import { screensFor } from '../utils/layOut';
-import { withScreensAdded } from '../utils/screenEdits';
+import { isBlank, withScreensAdded } from '../utils/screenEdits';
 
 const NO_TAGS = [];
 
 /** Adds an empty screen, or with `tagIds` as many screens as an element for each tag takes. */
 export default function NewScreenDialog({ tagIds = NO_TAGS, onClose }) {
     const project = useProject();
-    const usualName = unusedName('Screen', project.screens);
+    const hasTags = tagIds.length > 0;
+    const lastScreen = checkScreen(project.screens.at(-1)).value;
+    const usualName = hasTags && isBlank(project) ? lastScreen.name : unusedName('Screen', project.screens);
     const [name, setName] = useState('');
-    const [sizeName, setSizeName] = useState(nearestSize(project.screens.at(-1)).value);
+    const [sizeName, setSizeName] = useState(nearestSize(lastScreen).value);
     const tags = useMemo(() => tagIds.map((id) => tagOf(project, id)), [project, tagIds]);
     const screens = screensFor(tags, name.trim() || usualName, sizeNamed(sizeName));
     const fits = withScreensAdded(project, screens).screens.length <= LIMITS.screens;
-    const hasTags = tags.length > 0;
 
     function handleAdd() {
         onClose();
@@ -54,7 +55,7 @@ export default function NewScreenDialog({ tagIds = NO_TAGS, onClose }) {
         >
             <Field label="Name" value={name} fallback={usualName} onChange={setName} onKeyDown={handleKeyDown} />
             <Choices label="Size" options={SIZE_CHOICES} value={sizeName} onChange={setSizeName} />
-            {hasTags && fits && (
+            {fits && tags.some(({ writable }) => writable) && (
                 <Banner message="Writable tags become switches and inputs. Give each input its range, and mark what is critical." />
             )}
             {!fits && <Banner tone="warning" message={`A project has at most ${LIMITS.screens} screens.`} />}

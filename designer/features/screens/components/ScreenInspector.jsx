@@ -51,6 +51,7 @@ export default function ScreenInspector({ screen, project }) {
                     <IconButton icon={CopyPlus} label="Duplicate screen" onClick={() => duplicateScreen(screen)} />
                     <DeleteButton
                         what="screen"
+                        name={screen.name}
                         disabled={project.screens.length === 1}
                         findUses={(current) => usesOfScreen(current, screen.id)}
                         onDelete={() => edit((current) => withoutScreen(current, screen.id))}

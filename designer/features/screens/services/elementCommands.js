@@ -50,9 +50,14 @@ export function changeElement(id, changes) {
     editElements((elements) => elements.map((element) => (element.id === id ? { ...element, ...changes } : element)));
 }
 
-/** An element that shows a number, and has no format yet, takes the one that suits the tag. */
+function hasOwnFormat({ format, tagId }) {
+    const tag = tagOf(currentProject(), tagId);
+    return Boolean(format) && (!tag || format !== formatFor(tag));
+}
+
+/** An element that shows a number takes the format that suits the tag, unless it was given one of its own. */
 export function bindElement(element, tagId) {
-    const wantsFormat = tagId && !element.format && KINDS[element.kind].fields.includes('format');
+    const wantsFormat = tagId && !hasOwnFormat(element) && KINDS[element.kind].fields.includes('format');
     changeElement(element.id, wantsFormat ? { tagId, format: formatFor(tagOf(currentProject(), tagId)) } : { tagId });
 }
 

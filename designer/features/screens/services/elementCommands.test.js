@@ -88,3 +88,20 @@ test('an element brought to the front is drawn last', () => {
 
     expect(elementsOf(0).map(({ id }) => id)).toEqual(['Other', 'Gauge']);
 });
+
+test.each([
+    ['that came from its tag follows', '0', '0.00'],
+    ['that was typed outlasts', '000', '000'],
+])('a format %s a change of tag', (_what, format, expected) => {
+    const tags = [
+        { name: 'Count', address: '40001' },
+        { name: 'Pressure', address: '40002', scale: 0.01 },
+    ];
+    loadProject(projectData({ tags, elements: [{ kind: 'numericDisplay', tagId: 'Count', format }] }), {
+        isSaved: true,
+    });
+
+    commands.bindElement(elementsOf(0)[0], 'Pressure');
+
+    expect(elementsOf(0)[0].format).toBe(expected);
+});

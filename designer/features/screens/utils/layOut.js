@@ -46,7 +46,10 @@ function rowsOf(elements, width) {
 
 /** A screen with a fitting element for each tag, or as many numbered screens as that takes. */
 export function screensFor(tags, name, size) {
-    const elements = tags.map(elementFor).sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind));
+    // Within a kind the wide ones come first, so that the narrow ones pair up.
+    const elements = tags
+        .map(elementFor)
+        .sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || b.w - a.w);
     const pages = [[]];
     let y = GAP;
     for (const row of rowsOf(elements, size.width)) {

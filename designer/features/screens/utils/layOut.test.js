@@ -14,6 +14,7 @@ const project = buildProject({
         { name: 'Speed', address: '40001', writable: true },
         { name: 'Pressure', address: '30001', scale: 0.01 },
         { name: 'Level', address: '30002', dataType: 'float32', unit: '%' },
+        { name: 'Power of the generator L1', address: '30020' },
         { name: 'Status', address: '30010', dataType: 'string', length: 10 },
     ],
 });
@@ -24,6 +25,7 @@ test.each([
     ['Speed', { kind: 'numericInput', format: '0' }],
     ['Pressure', { kind: 'numericDisplay', format: '0.00' }],
     ['Level', { kind: 'barGauge', format: '0.0' }],
+    ['Power of the generator L1', { kind: 'numericDisplay', w: 350 }],
     ['Status', { kind: 'label' }],
 ])('the tag %s gets %o', (tagId, element) => {
     const tag = project.tags.find(({ id }) => id === tagId);

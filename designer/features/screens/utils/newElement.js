@@ -3,6 +3,9 @@ import { isInteger, isNumeric } from '@lineside/core/project/dataTypes.js';
 import { KINDS } from '../../../constants/kinds';
 
 const MOST_DECIMALS = 3;
+const FULL_WIDTH = 350;
+// About as many characters as half a phone's width shows.
+const LONGEST_SHORT_NAME = 18;
 
 function kindFor(tag) {
     const isWritable = readOnlyError(tag) === null;
@@ -32,9 +35,12 @@ export function newElement(kind) {
     return { id: crypto.randomUUID(), kind, x: 0, y: 0, w, h, label: kind === 'label' ? 'Heading' : '' };
 }
 
-/** The element that suits a tag, bound to it. */
+/** The element that suits a tag, bound to it. Long names tend to differ only at the end, so they get the room. */
 export function elementFor(tag) {
     const kind = kindFor(tag);
-    const size = kind === 'label' ? { w: 350, h: 60 } : {};
-    return { ...newElement(kind), ...size, label: '', tagId: tag.id, format: formatFor(tag) };
+    const element = { ...newElement(kind), label: '', tagId: tag.id, format: formatFor(tag) };
+    if (kind === 'label') {
+        return { ...element, w: FULL_WIDTH, h: 60 };
+    }
+    return tag.name.length > LONGEST_SHORT_NAME ? { ...element, w: FULL_WIDTH } : element;
 }

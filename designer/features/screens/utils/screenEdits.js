@@ -25,10 +25,13 @@ export function copiesOf(elements) {
     return elements.map((element) => ({ ...element, id: crypto.randomUUID() }));
 }
 
+export function isBlank({ screens }) {
+    return screens.length === 1 && screens[0].elements.length === 0;
+}
+
 /** Screens with elements take the place of the empty one that a project begins with. */
 export function withScreensAdded(project, screens) {
-    const isBlank = project.screens.length === 1 && project.screens[0].elements.length === 0;
-    if (isBlank && screens[0].elements.length > 0) {
+    if (isBlank(project) && screens[0].elements.length > 0) {
         return { ...project, screens, startScreenId: screens[0].id };
     }
     return withAdded(project, 'screens', screens);

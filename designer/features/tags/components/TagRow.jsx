@@ -21,6 +21,7 @@ import TagDetails from './TagDetails';
 import styles from './tags.module.css';
 
 const DETAIL_FIELDS = ['length', 'wordOrder', 'unitId', 'deviceId'];
+const OVERRIDE_MARK = { 'data-overrides': true, title: 'More fields: it has its own word order or unit ID' };
 const BLANK = <span />;
 
 export default memo(function TagRow({ tag, devices, hasModbus, uses, isTicked, onTick }) {
@@ -29,6 +30,7 @@ export default memo(function TagRow({ tag, devices, hasModbus, uses, isTicked, o
     const field = fieldsOf(tag, faults, (changes) => edit((project) => withTagChanged(project, tag, changes)), value);
     const isModbus = device?.protocol === 'modbus';
     const isScaled = isNumeric(value.dataType) || faults.scale || faults.offset || faults.unit;
+    const overridesDevice = isModbus && (value.wordOrder !== undefined || value.unitId !== undefined);
     const hasStrayArea = !isModbus && Boolean(faults.area);
 
     const [isOpen, setIsOpen] = useState(false);
@@ -86,10 +88,11 @@ export default memo(function TagRow({ tag, devices, hasModbus, uses, isTicked, o
                         icon={SlidersHorizontal}
                         label="More fields"
                         aria-pressed={isOpen}
+                        {...(overridesDevice && OVERRIDE_MARK)}
                         onClick={() => setIsOpen(!isOpen)}
                     />
                 )}
-                <DeleteTagsButton what="tag" tags={[tag]} />
+                <DeleteTagsButton what="tag" name={value.name} tags={[tag]} />
             </span>
         </TableRow>
     );

@@ -9,6 +9,21 @@
     justify-content: flex-end;
 }
 
+.rowActions [data-overrides] {
+    position: relative;
+}
+
+.rowActions [data-overrides]::after {
+    position: absolute;
+    top: 3px;
+    right: 3px;
+    width: 7px;
+    height: 7px;
+    border-radius: 50%;
+    background: var(--accentText);
+    content: '';
+}
+
 .details {
     display: flex;
     flex-wrap: wrap;
