@@ -1,10 +1,12 @@
 // The request and reply of Gorush's POST /api/push.
+import { parseMessage } from '@lineside/core/remote/messages.js';
 import { ALARM_CHANNEL_ID } from '@lineside/core/remote/server/phoneApi.js';
 import * as z from 'zod';
 
 /** Gorush takes 100 by default, and in sync mode it answers only when all have been sent. */
 export const MAX_NOTIFICATIONS_PER_POST = 50;
 const POST_TIMEOUT_MS = 30000;
+const NO_CLEAR_ANSWER = 'PUSH_URL did not answer in time, or not as Gorush does';
 
 const replySchema = z.object({
     success: z.literal('ok'),
@@ -29,11 +31,34 @@ const PLATFORM_FIELDS = {
     }),
 };
 
+/** Null if the forwarder has the request and does not say what came of it. It may have sent some, or all. */
+async function post(url, body, signal) {
+    try {
+        const response = await fetch(url, {
+            method: 'POST',
+            headers: { 'Content-Type': 'application/json' },
+            body: JSON.stringify(body),
+            redirect: 'error',
+            signal,
+        });
+        const text = await response.text();
+        if (!response.ok) {
+            throw new Error(`PUSH_URL answered with status ${response.status}`);
+        }
+        return parseMessage(replySchema, text);
+    } catch (error) {
+        if (signal.aborted) {
+            return null;
+        }
+        throw error;
+    }
+}
+
 /**
- * Gives the reason for each notification that was refused, by its `id`, and throws if the forwarder took none.
- * Gorush masks the tokens in its reply, so each notification has one token and is known by its id.
+ * Gives the reason for each notification that is not known to be sent, by its `id`, and throws if the forwarder took
+ * none. Gorush masks the tokens in its reply, so each notification has one token and is known by its id.
  */
-export async function postToForwarder(settings, notifications) {
+export async function postToForwarder(settings, notifications, signal = AbortSignal.timeout(POST_TIMEOUT_MS)) {
     const body = {
         notifications: notifications.map(({ id, platform, token, title, message, data }) => ({
             notif_id: id,
@@ -44,18 +69,11 @@ export async function postToForwarder(settings, notifications) {
             ...PLATFORM_FIELDS[platform](data, settings),
         })),
     };
-    const response = await fetch(settings.url, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
-        redirect: 'error',
-        signal: AbortSignal.timeout(POST_TIMEOUT_MS),
-    });
-    const text = await response.text();
-    if (!response.ok) {
-        throw new Error(`PUSH_URL answered with status ${response.status}`);
+    const reply = await post(settings.url, body, signal);
+    if (!reply) {
+        return new Map(notifications.map(({ id }) => [id, NO_CLEAR_ANSWER]));
     }
-    const failures = replySchema.parse(JSON.parse(text)).logs?.filter(({ type }) => type === 'failed-push') ?? [];
+    const failures = reply.logs?.filter(({ type }) => type === 'failed-push') ?? [];
     return new Map(failures.map((failure) => [failure.notif_id, failure.error]));
 }
 
