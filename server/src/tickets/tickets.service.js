@@ -11,13 +11,14 @@ import { IssuedTicket, SigningKey } from './tickets.entities.js';
 const REMEMBERED_MS = TICKET_LIFETIME_MS + HOUR_MS;
 
 const REVOKED_IDS = `
-    SELECT ticket."gatewayId",
+    SELECT gateway.id AS "gatewayId",
         array_agg(DISTINCT CASE WHEN membership.id IS NULL THEN ticket."grantId" ELSE ticket."sessionId" END) AS ids
-    FROM issued_tickets ticket
-    LEFT JOIN memberships membership ON membership."grantId" = ticket."grantId"
+    FROM gateways gateway
+    JOIN issued_tickets ticket ON ticket.fingerprint = gateway.fingerprint
+    LEFT JOIN memberships membership ON membership."grantId" = ticket."grantId" AND membership."gatewayId" = gateway.id
     LEFT JOIN sessions session ON session.id = ticket."sessionId"
-    WHERE ticket."gatewayId" = ANY($1) AND (membership.id IS NULL OR session.id IS NULL)
-    GROUP BY ticket."gatewayId"`;
+    WHERE gateway.id = ANY($1) AND (membership.id IS NULL OR session.id IS NULL)
+    GROUP BY gateway.id`;
 
 function toSeconds(date) {
     return Math.floor(date.getTime() / 1000);
@@ -48,8 +49,8 @@ export class TicketsService {
 
     async issue({ id: sessionId, person }, { gateway, role, grantId }) {
         const issuedAt = dateNow(this.clock);
-        const record = { sessionId, grantId, gatewayId: gateway.id, lastIssuedAt: issuedAt };
-        await this.db.upsert(IssuedTicket, record, ['sessionId', 'grantId']);
+        const record = { sessionId, grantId, fingerprint: gateway.fingerprint, lastIssuedAt: issuedAt };
+        await this.db.upsert(IssuedTicket, record, ['sessionId', 'grantId', 'fingerprint']);
         const claims = { name: person.name, email: person.email, role, sid: sessionId, grant: grantId };
         const ticket = await new SignJWT(claims)
             .setProtectedHeader({ alg: TICKET_ALGORITHM })

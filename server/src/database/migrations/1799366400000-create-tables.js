@@ -103,13 +103,13 @@ export class CreateTables1799366400000 {
             CREATE TABLE "issued_tickets" (
                 "sessionId" uuid NOT NULL,
                 "grantId" uuid NOT NULL,
-                "gatewayId" uuid NOT NULL,
+                "fingerprint" text NOT NULL,
                 "lastIssuedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "PK_6ada0d53f64186012a46c90903b" PRIMARY KEY ("sessionId", "grantId")
+                CONSTRAINT "PK_bcfe04c3a64e30b410c603fbab8" PRIMARY KEY ("sessionId", "grantId", "fingerprint")
             )
         `);
         await queryRunner.query(`
-            CREATE INDEX "IDX_c6ba5f1422468d3f272cc0971f" ON "issued_tickets" ("gatewayId")
+            CREATE INDEX "IDX_0997d850a551cbf13a90ba7397" ON "issued_tickets" ("fingerprint")
         `);
         await queryRunner.query(`
             CREATE TABLE "push_registrations" (
@@ -171,10 +171,6 @@ export class CreateTables1799366400000 {
         await queryRunner.query(`
             ALTER TABLE "invitations"
             ADD CONSTRAINT "FK_925ca5a02bf01ec03252a3050fd" FOREIGN KEY ("inviterId") REFERENCES "people"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-        await queryRunner.query(`
-            ALTER TABLE "issued_tickets"
-            ADD CONSTRAINT "FK_c6ba5f1422468d3f272cc0971f4" FOREIGN KEY ("gatewayId") REFERENCES "gateways"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
         await queryRunner.query(`
             ALTER TABLE "push_registrations"
