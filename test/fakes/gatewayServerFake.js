@@ -20,11 +20,13 @@ export async function startGatewayServerFake() {
         proUntil: null,
         revocations: { ids: [], issuedBefore: 0 },
     };
-    const serverTime = () => Date.now() + fake.clockAheadMs;
+    let clockAheadMs = 0;
+    const serverTime = () => Date.now() + clockAheadMs;
     const send = (socket, message) => socket.send(JSON.stringify({ ...message, serverTime: serverTime() }));
 
-    function answer(socket, { type, notices }) {
+    function answer(socket, { type, notices, isStorageFailing }) {
         if (type === 'heartbeat') {
+            fake.heartbeats.push({ isStorageFailing });
             send(socket, { type });
             return;
         }
@@ -46,8 +48,9 @@ export async function startGatewayServerFake() {
         url: `http://127.0.0.1:${server.address().port}`,
         code: '7KQ2-9XMD-4TWB',
         notices: [],
+        heartbeats: [],
         givesReceipts: true,
-        clockAheadMs: 0,
+        now: serverTime,
 
         /** A signed-in phone, with its `claims` and `ticket(fingerprint, changes)`. */
         session(role, fields) {
@@ -65,6 +68,10 @@ export async function startGatewayServerFake() {
         changeState(changes) {
             Object.assign(state, changes);
             uplinks.clients.forEach((socket) => send(socket, { type: 'state', ...state }));
+        },
+        moveClock(byMs) {
+            clockAheadMs += byMs;
+            fake.changeState({});
         },
         revoke: (id) => fake.changeState({ revocations: { ids: [...state.revocations.ids, id], issuedBefore: 0 } }),
         closeUplinks: (closeCode) => uplinks.clients.forEach((socket) => socket.close(closeCode)),

@@ -17,7 +17,7 @@ export const MAX_NOTICES_PER_MESSAGE = 200;
 export const CLOSE_NOT_ENROLLED = 4401;
 
 /** Sent when an event is raised and when it is acknowledged. Sending one twice changes nothing. */
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
     number: z.int(),
     alarmId: z.string().regex(/^[!-~]{1,64}$/),
     severity: z.enum(['info', 'warning', 'critical']),
@@ -26,7 +26,8 @@ export const noticeSchema = z.object({
 });
 
 export const messageToServerSchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('heartbeat') }),
+    // A gateway announces only the alarms that it has stored, so with a full disk it sends no notices.
+    z.object({ type: z.literal('heartbeat'), isStorageFailing: z.boolean().default(false) }),
     z.object({ type: z.literal('notices'), notices: z.array(noticeSchema).min(1).max(MAX_NOTICES_PER_MESSAGE) }),
 ]);
 

@@ -52,8 +52,10 @@ export class EnrolmentService extends EventEmitter {
 
     async enrol({ serverUrl, code }) {
         const reply = await requestEnrolment({ serverUrl, code, identity: this.#identity });
-        await this.#change({ serverUrl, ...reply, ...NOTHING_HEARD });
+        const stored = this.#change({ serverUrl, ...reply, ...NOTHING_HEARD });
+        // The old uplink must end in this turn. The server is about to dismiss it, which would undo the new enrolment.
         this.emit('enrolled');
+        await stored;
     }
 
     noteState({ serverTime, name, relayId, ticketKey, revocations, isPro, proUntil }) {

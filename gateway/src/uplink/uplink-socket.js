@@ -11,17 +11,19 @@ import { dialServer } from './dial-server.js';
 export class UplinkSocket {
     #clock;
     #socket;
+    #isStorageFailing;
     #onMessage;
     #heardAt;
     #timer = null;
     #hasEnded = false;
 
-    constructor({ serverUrl, token, clock, onMessage, onClose }) {
+    constructor({ serverUrl, token, clock, isStorageFailing, onMessage, onClose }) {
         this.#clock = clock;
+        this.#isStorageFailing = isStorageFailing;
         this.#onMessage = onMessage;
         this.#heardAt = clock.now();
         this.#socket = dialServer({ serverUrl, path: UPLINK_PATH, token });
-        this.#socket.on('open', () => this.#scheduleBeat());
+        this.#socket.on('open', () => this.#beat());
         this.#socket.on('message', (data) => this.#receive(data));
         // 'close' follows every error, and is the one signal that is acted on.
         this.#socket.on('error', () => this.drop());
@@ -57,16 +59,12 @@ export class UplinkSocket {
         }
     }
 
-    #scheduleBeat() {
-        this.#timer = this.#clock.setTimeout(() => this.#beat(), HEARTBEAT_MS);
-    }
-
     #beat() {
         if (this.#clock.now() - this.#heardAt >= UPLINK_SILENCE_MS) {
             this.drop();
         } else {
-            this.send({ type: 'heartbeat' });
-            this.#scheduleBeat();
+            this.send({ type: 'heartbeat', isStorageFailing: this.#isStorageFailing() });
+            this.#timer = this.#clock.setTimeout(() => this.#beat(), HEARTBEAT_MS);
         }
     }
 }

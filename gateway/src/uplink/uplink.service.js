@@ -7,6 +7,7 @@ import { JournalService } from '../alarms/journal.service.js';
 import { OutboxService } from '../alarms/outbox.service.js';
 import { EnrolmentService } from '../enrolment/enrolment.service.js';
 import { PhoneListenerService } from '../phones/phone-listener.service.js';
+import { PlantService } from '../plant/plant.service.js';
 import { PLATFORM } from '../tokens.js';
 import { dialServer } from './dial-server.js';
 import { NoticeSender } from './notice-sender.js';
@@ -14,11 +15,12 @@ import { UplinkSocket } from './uplink-socket.js';
 
 /** Keeps the one outbound socket to the server: revocations and the licence come in, and alarm notices go out. */
 @Injectable()
-@Dependencies(PLATFORM, EnrolmentService, JournalService, OutboxService, PhoneListenerService)
+@Dependencies(PLATFORM, EnrolmentService, PlantService, JournalService, OutboxService, PhoneListenerService)
 export class UplinkService {
     #logger = new Logger('Uplink');
     #clock;
     #enrolment;
+    #plants;
     #outbox;
     #listener;
     #reconnector;
@@ -34,9 +36,10 @@ export class UplinkService {
     /** As a device link's: `{ state, error, retryAt }`. */
     status;
 
-    constructor(platform, enrolment, journal, outbox, listener) {
+    constructor(platform, enrolment, plants, journal, outbox, listener) {
         this.#clock = platform.clock;
         this.#enrolment = enrolment;
+        this.#plants = plants;
         this.#outbox = outbox;
         this.#listener = listener;
         this.#reconnector = new Reconnector({
@@ -71,6 +74,7 @@ export class UplinkService {
             serverUrl,
             token,
             clock: this.#clock,
+            isStorageFailing: () => this.#plants.isStorageFailing,
             onMessage: (message) => this.#orReconnect(() => this.#handlers[message.type](message)),
             onClose: (closeCode) => this.#handleClose(closeCode),
         });

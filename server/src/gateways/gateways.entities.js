@@ -17,7 +17,7 @@ export const Gateway = new EntitySchema({
         proEndsAt: optional(TIME),
         trialEndsAt: optional(TIME),
         pushesAlarmTexts: FLAG,
-        // Set while its members have been told that it is unreachable.
+        // Set while its members have been told that its alarms cannot reach them.
         unreachableSince: optional(TIME),
     },
 });

@@ -11,7 +11,7 @@ import { PushQueueService } from './push-queue.service.js';
 import { PushRegistration } from './push.entities.js';
 import { messageOf } from './wording.js';
 
-// For a push that the forwarder took but could not hand to Apple or Google.
+// For a push that the forwarder took but did not report as sent. The list ends, since each try may ring a phone.
 const RETRY_DELAYS_MS = [
     2000,
     20000,
@@ -116,6 +116,7 @@ export class DeliveryService {
                 return summary && { ...push, ...summary };
             }
             case 'unreachable':
+            case 'storageFailing':
                 return gateway.unreachableSince ? push : null;
             case 'back':
                 return gateway.unreachableSince ? null : push;
@@ -130,7 +131,7 @@ export class DeliveryService {
             return;
         }
         const delayMs = RETRY_DELAYS_MS[jobData.refusals];
-        this.#logger.warn(`A push to ${platform} was refused, and is ${delayMs ? 'kept' : 'given up'}: ${reason}`);
+        this.#logger.warn(`A push to ${platform} failed, and is ${delayMs ? 'kept' : 'given up'}: ${reason}`);
         if (delayMs) {
             await this.queue.addLater({ ...jobData, refusals: jobData.refusals + 1 }, delayMs);
         }

@@ -2,20 +2,23 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { EntityManager, IsNull, Not } from 'typeorm';
 import { CLOCK } from '../common/providers.js';
 import { RoundsService } from '../common/rounds.service.js';
-import { dateAgo, MINUTE_MS } from '../common/time.js';
+import { dateAgo, dateNow, MINUTE_MS } from '../common/time.js';
 import { Gateway } from '../gateways/gateways.entities.js';
 import { PushQueueService } from '../push/push-queue.service.js';
 
 const UNREACHABLE_AFTER_MS = MINUTE_MS;
 const CHECK_EVERY_MS = 1000;
 
-/** Pushes once when a gateway falls silent and once when it is back: a dead gateway is not a quiet night. */
+/**
+ * Pushes once when a gateway falls silent or cannot store its alarms, and once when it is back: neither may look like
+ * a quiet night.
+ */
 @Injectable()
 @Dependencies(EntityManager, CLOCK, RoundsService, PushQueueService)
 export class SilenceService {
     #heardAt = new Map();
-    #firstSeenAt = new Map();
-    #databaseFailedAt = -Infinity;
+    #watchedSince = new Map();
+    #isStorageFailing = new Map();
 
     constructor(db, clock, rounds, queue) {
         this.db = db;
@@ -32,6 +35,15 @@ export class SilenceService {
         this.#heardAt.set(gatewayId, this.clock.now());
     }
 
+    noteStorage(gatewayId, isFailing) {
+        this.#isStorageFailing.set(gatewayId, isFailing);
+    }
+
+    /** Undefined until the gateway's first heartbeat since the server started. */
+    isStorageFailing(gatewayId) {
+        return this.#isStorageFailing.get(gatewayId);
+    }
+
     async #checkAll() {
         try {
             const enrolled = { select: { id: true, unreachableSince: true }, where: { tokenHash: Not(IsNull()) } };
@@ -39,23 +51,28 @@ export class SilenceService {
                 await this.#check(gateway);
             }
         } catch (error) {
-            this.#databaseFailedAt = this.clock.now();
+            // No gateway can connect while the database is down, so each gets a new minute once it is back.
+            this.#watchedSince.clear();
             throw error;
         }
     }
 
     async #check({ id, unreachableSince }) {
-        if (!this.#firstSeenAt.has(id)) {
-            this.#firstSeenAt.set(id, this.clock.now());
+        if (!this.#watchedSince.has(id)) {
+            this.#watchedSince.set(id, this.clock.now());
         }
-        const heardAt = this.#heardAt.get(id);
-        // No gateway can connect while the server or its database is down, so that time is not held against it.
-        const silentSince = Math.max(heardAt ?? this.#firstSeenAt.get(id), this.#databaseFailedAt);
+        const heardAt = this.#heardAt.get(id) ?? -Infinity;
+        const silentSince = Math.max(heardAt, this.#watchedSince.get(id));
         const cutOff = this.clock.now() - UNREACHABLE_AFTER_MS;
-        if (!unreachableSince && silentSince <= cutOff) {
+        const isStorageFailing = this.isStorageFailing(id);
+        if (unreachableSince) {
+            if (heardAt > cutOff && isStorageFailing === false) {
+                await this.#report(id, 'back', null);
+            }
+        } else if (silentSince <= cutOff) {
             await this.#report(id, 'unreachable', dateAgo(this.clock, UNREACHABLE_AFTER_MS));
-        } else if (unreachableSince && heardAt !== undefined && heardAt > cutOff) {
-            await this.#report(id, 'back', null);
+        } else if (isStorageFailing) {
+            await this.#report(id, 'storageFailing', dateNow(this.clock));
         }
     }
 

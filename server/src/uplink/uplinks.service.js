@@ -54,7 +54,12 @@ export class UplinksService {
 
     /** A gateway as the pages show it. */
     withStatus(gateway) {
-        return { ...gateway, isOnline: this.isOnline(gateway.id), licence: this.licences.of(gateway) };
+        return {
+            ...gateway,
+            isOnline: this.isOnline(gateway.id),
+            isStorageFailing: this.silence.isStorageFailing(gateway.id),
+            licence: this.licences.of(gateway),
+        };
     }
 
     send(gatewayId, message) {
@@ -99,6 +104,7 @@ export class UplinksService {
 
     async #answer(gatewayId, message) {
         if (message.type === 'heartbeat') {
+            this.silence.noteStorage(gatewayId, message.isStorageFailing);
             return { type: 'heartbeat', serverTime: this.clock.wallNow() };
         }
         await this.notices.store(gatewayId, message.notices);

@@ -38,10 +38,11 @@ export class StandInGateway {
     #noticeCount = 0;
     received = [];
     dialsTunnels = true;
+    isStorageFailing = false;
     serveTunnel = (stream) => stream.pipe(stream);
 
-    static async enrol(serverUrl, code) {
-        const key = await newGatewayKey();
+    static async enrol(serverUrl, code, earlierKey) {
+        const key = earlierKey ?? (await newGatewayKey());
         const reply = enrolmentReplySchema.parse(bodyOf(await requestEnrolment(serverUrl, { code, key })));
         const fingerprint = createHash('sha256').update(publicKeyOf(key)).digest('hex');
         return Object.assign(new StandInGateway(), { serverUrl, key, fingerprint, ...reply });
@@ -65,9 +66,16 @@ export class StandInGateway {
         Object.assign(this, { socket, closed, received: [] });
         socket.on('message', (data) => this.#receive(messageFromServerSchema.parse(JSON.parse(data))));
         await once(socket, 'open');
-        const heartbeat = setInterval(() => this.send({ type: 'heartbeat' }), HEARTBEAT_MS);
+        const heartbeat = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_MS);
         closed.then(() => clearInterval(heartbeat));
-        await eventually(() => this.state);
+        await this.beat();
+    }
+
+    /** Sends a heartbeat and waits for its answer. */
+    async beat() {
+        const earlier = new Set(this.received);
+        this.#sendHeartbeat();
+        await eventually(() => this.latest('heartbeat', (message) => !earlier.has(message)));
     }
 
     async disconnect() {
@@ -98,6 +106,10 @@ export class StandInGateway {
         const notices = this.sendNotices(...changes);
         await eventually(() => this.latest('receipt', ({ number }) => number === notices.at(-1).number));
         return notices;
+    }
+
+    #sendHeartbeat() {
+        this.send({ type: 'heartbeat', isStorageFailing: this.isStorageFailing });
     }
 
     #receive(message) {
