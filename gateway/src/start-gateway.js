@@ -3,10 +3,12 @@ import { NestFactory } from '@nestjs/core';
 import { AppModule } from './app.module.js';
 import { openDatabase } from './database/open-database.js';
 import { loadIdentity } from './identity/load-identity.js';
-import { MANAGER_HOST, ManagerAccessService } from './manager/manager-access.service.js';
+import { ManagerAccessService } from './manager/manager-access.service.js';
 import { setUpPages } from './manager/set-up-pages.js';
 import { PhoneListenerService } from './phones/phone-listener.service.js';
 import { listenError } from './start-error.js';
+
+const MANAGER_HOST = '127.0.0.1';
 
 export async function startGateway({ settings, platform }) {
     // The database comes first, as it locks the data folder.
@@ -26,7 +28,7 @@ export async function startGateway({ settings, platform }) {
     });
 
     return {
-        managerLink: app.get(ManagerAccessService).linkOn(server.address().port),
+        managerLink: app.get(ManagerAccessService).linkOn(server.address()),
         phonePort: app.get(PhoneListenerService).port,
         fingerprint: identity.fingerprint,
     };

@@ -1,5 +1,6 @@
 import { APP_RETURN_LINK } from '@lineside/core/remote/server/phoneApi.js';
 import * as z from 'zod';
+import { refuseToStart } from './common/refuse-to-start.js';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -59,7 +60,7 @@ const VARIABLES = {
     PUSH_IOS_TOPIC: [z.string().optional(), 'the bundle identifier of the iOS app, which PUSH_URL needs'],
 };
 
-export class SettingsError extends Error {}
+class SettingsError extends Error {}
 
 /** Reads the environment. The error names every variable that is missing or wrong, and repeats no value. */
 export function readSettings(environment) {
@@ -107,7 +108,6 @@ export function readSettingsOrExit() {
         if (!(error instanceof SettingsError)) {
             throw error;
         }
-        console.error(error.message);
-        return process.exit(1);
+        return refuseToStart(error.message);
     }
 }

@@ -1,7 +1,6 @@
 import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 
-export const MANAGER_HOST = '127.0.0.1';
 export const OPEN_PATH = '/open';
 
 const TOKEN_BYTES = 24;
@@ -20,8 +19,8 @@ function cookieNameFor(request) {
 export class ManagerAccessService {
     #token = randomBytes(TOKEN_BYTES).toString('base64url');
 
-    linkOn(port) {
-        return `http://${MANAGER_HOST}:${port}${OPEN_PATH}?token=${this.#token}`;
+    linkOn({ address, port }) {
+        return `http://${address}:${port}${OPEN_PATH}?token=${this.#token}`;
     }
 
     admits(request) {

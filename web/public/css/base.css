@@ -49,7 +49,6 @@
     --good: #4caf50;
     --warning: #ffa726;
     --error: #ef5350;
-    --info: #42a5f5;
     --on-status: #09091a;
     --motion: 160ms;
 }
@@ -65,10 +64,6 @@
 
 .error {
     --tone: var(--error);
-}
-
-.info {
-    --tone: var(--info);
 }
 
 .accent {

@@ -147,10 +147,6 @@
     margin-top: 12px;
 }
 
-.table-scroll {
-    overflow-x: auto;
-}
-
 table {
     width: 100%;
     border-collapse: collapse;
