@@ -10,6 +10,7 @@ import {
     dragBy,
     dragFromPalette,
     field,
+    middleOf,
     openProject,
 } from './support/designerActions.js';
 import { test } from './support/designerTest.js';
@@ -69,6 +70,22 @@ test('a drag snaps to the grid, and is one undo step', async ({ designer }) => {
 
     await expect(field(designer, 'Y')).toHaveValue('20');
     await expect(button(designer, 'Undo')).toBeDisabled();
+});
+
+test('a release that comes before the next frame lands under the pointer', async ({ designer }) => {
+    const from = await middleOf(display(designer, 'Inlet'));
+    await designer.mouse.move(from.x, from.y);
+    await designer.mouse.down();
+    await designer.mouse.move(from.x, from.y + 40, { steps: 2 });
+
+    await designer.evaluate(
+        (point) =>
+            ['pointermove', 'pointerup'].forEach((type) => document.dispatchEvent(new PointerEvent(type, point))),
+        { clientX: from.x, clientY: from.y + 200 },
+    );
+
+    await expect(field(designer, 'Y')).toHaveValue('220');
+    await expect.poll(() => middleOf(display(designer, 'Inlet'))).toEqual({ x: from.x, y: from.y + 200 });
 });
 
 test('a resize follows the pointer at any zoom', async ({ designer }) => {
