@@ -5,6 +5,7 @@ import {
     readProjectFile,
     writeProjectFile,
 } from '@lineside/core/project/projectFile.js';
+import { PROJECT_FORMAT } from '@lineside/core/project/schema.js';
 import { validateProject } from '@lineside/core/project/validateProject.js';
 import { createWebCrypto } from '@lineside/core/webCrypto.js';
 import { draftOf } from './draftOf';
@@ -15,15 +16,13 @@ function refuseAny([problem]) {
     }
 }
 
-/** Core's sentence for broken JSON sends people to the designer, so here they are told where it breaks. */
-function refuseBrokenJson(text) {
+/** Core's sentence for a damaged file sends people to the designer, so here they are told where it breaks. */
+function damageOf(text) {
     try {
         JSON.parse(text);
-    } catch (cause) {
-        throw new Error(
-            `The file is incomplete or was damaged by editing. Mend it in a text editor: ${cause.message}`,
-            { cause },
-        );
+        return `It needs "format": ${PROJECT_FORMAT}.`;
+    } catch (error) {
+        return error.message;
     }
 }
 
@@ -36,7 +35,9 @@ export async function readDraft(file) {
     const text = await file.text();
     const { data, problems } = parseProjectText(text);
     if (problems[0]?.error.code === 'fileCutOrEdited') {
-        refuseBrokenJson(text);
+        throw new Error(
+            `The file is incomplete or was damaged by editing. Mend it in a text editor: ${damageOf(text)}`,
+        );
     }
     refuseAny(problems);
     const strict = await readProjectFile(text, createWebCrypto(crypto));

@@ -57,6 +57,7 @@ describe('opening', () => {
         ['an empty file', '', /not a Lineside project/],
         ['a tag list', 'Name;Address\nLevel;40001', /not a Lineside project/],
         ['a cut file', '{"format": 1, "name": "Sk', /incomplete/],
+        ['a format that is text', '{"format": "1"}', /needs "format": 1/],
         ['a newer format', '{"format": 2}', /newer version/],
         ['too many screens', JSON.stringify({ format: 1, screens: Array(201).fill({}) }), /screens: .* at most 200/],
     ])('%s is refused with the reason', async (_name, text, reason) => {
