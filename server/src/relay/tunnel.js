@@ -57,6 +57,8 @@ export class Tunnel extends EventEmitter {
         this.#phoneEnd = this.#adopt(socket);
         this.#clock.clearTimeout(this.#deadline);
         this.#phoneEnd.pipe(this.#gatewayEnd).pipe(this.#phoneEnd);
+        // Unread, the gateway's end would never finish, and the tunnel would go on counting against its person.
+        this.#phoneEnd.once('close', () => this.#gatewayEnd.resume());
         const close = () => this.close();
         Promise.all([finished(this.#phoneEnd), finished(this.#gatewayEnd)]).then(close, close);
     }
