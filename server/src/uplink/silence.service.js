@@ -16,8 +16,7 @@ const CHECK_EVERY_MS = 1000;
 @Injectable()
 @Dependencies(EntityManager, CLOCK, RoundsService, PushQueueService)
 export class SilenceService {
-    #heardAt = new Map();
-    #watchedSince = new Map();
+    #silentSince = new Map();
     #isStorageFailing = new Map();
 
     constructor(db, clock, rounds, queue) {
@@ -32,14 +31,14 @@ export class SilenceService {
     }
 
     noteHeard(gatewayId) {
-        this.#heardAt.set(gatewayId, this.clock.now());
+        this.#silentSince.set(gatewayId, this.clock.now());
     }
 
     noteStorage(gatewayId, isFailing) {
         this.#isStorageFailing.set(gatewayId, isFailing);
     }
 
-    /** Undefined until the gateway's first heartbeat since the server started. */
+    /** As its last heartbeat said. Undefined if none has come since the server started or the gateway fell silent. */
     isStorageFailing(gatewayId) {
         return this.#isStorageFailing.get(gatewayId);
     }
@@ -52,26 +51,23 @@ export class SilenceService {
             }
         } catch (error) {
             // No gateway can connect while the database is down, so each gets a new minute once it is back.
-            this.#watchedSince.clear();
+            this.#silentSince.clear();
             throw error;
         }
     }
 
     async #check({ id, unreachableSince }) {
-        if (!this.#watchedSince.has(id)) {
-            this.#watchedSince.set(id, this.clock.now());
+        if (!this.#silentSince.has(id)) {
+            this.#silentSince.set(id, this.clock.now());
         }
-        const heardAt = this.#heardAt.get(id) ?? -Infinity;
-        const silentSince = Math.max(heardAt, this.#watchedSince.get(id));
-        const cutOff = this.clock.now() - UNREACHABLE_AFTER_MS;
-        const isStorageFailing = this.isStorageFailing(id);
         if (unreachableSince) {
-            if (heardAt > cutOff && isStorageFailing === false) {
+            if (this.isStorageFailing(id) === false) {
                 await this.#report(id, 'back', null);
             }
-        } else if (silentSince <= cutOff) {
+        } else if (this.clock.now() - this.#silentSince.get(id) >= UNREACHABLE_AFTER_MS) {
+            this.#isStorageFailing.delete(id);
             await this.#report(id, 'unreachable', dateAgo(this.clock, UNREACHABLE_AFTER_MS));
-        } else if (isStorageFailing) {
+        } else if (this.isStorageFailing(id)) {
             await this.#report(id, 'storageFailing', dateNow(this.clock));
         }
     }
