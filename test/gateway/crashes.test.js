@@ -1,11 +1,11 @@
 import { eventually } from '../support/eventually.js';
 import { untilOnline } from '../support/gateway/headlessPhone.js';
 import { ADDRESSES } from '../support/gateway/skid.js';
-import { useFreshSite } from './useSite.js';
+import { useSharedSite } from './useSite.js';
 
 describe('during an alarm burst', () => {
     const coils = Array.from({ length: 400 }, (_, index) => `${100 + index}`);
-    const site = useFreshSite({
+    const site = useSharedSite({
         settings: { POLL_MS: 100 },
         parts: {
             tags: coils.map((address) => ({ name: address, address })),
@@ -41,7 +41,7 @@ describe('during an alarm burst', () => {
 });
 
 describe('while a phone operates', () => {
-    const site = useFreshSite();
+    const site = useSharedSite();
 
     test('a write that reached the PLC is in the audit log of a gateway killed before its outcome', async () => {
         const { link } = await site.phone();
@@ -65,6 +65,7 @@ describe('while a phone operates', () => {
         await eventually(() => expect(site.plc.get(ADDRESSES.Jog)).toBe(false));
     });
 
+    // It leaves the gateway stopped, and so comes last.
     test('a clean shutdown releases a held button first, and tells the phone', async () => {
         const { link } = await site.phone();
         await link.press('Jog button');

@@ -1,9 +1,13 @@
-import { cp, readdir, stat } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startGateway } from '../support/gateway/startGateway.js';
 import { useSharedSite } from './useSite.js';
 
 const site = useSharedSite();
+const copiedFolder = await mkdtemp(path.join(tmpdir(), 'lineside-copy-'));
+
+afterAll(() => rm(copiedFolder, { recursive: true }));
 
 test('a second gateway on the same folder does not start', async () => {
     await expect(startGateway({ settings: { DATA_FOLDER: site.gateway.dataFolder } })).rejects.toThrow(
@@ -24,11 +28,10 @@ test('only their owner can read the gateway’s files', async () => {
 });
 
 test('a copy of the folder is the same gateway on another PC', async () => {
-    const moved = await startGateway();
-    await Promise.all([moved.halt(), site.gateway.halt()]);
-    await cp(site.gateway.dataFolder, moved.dataFolder, { recursive: true });
+    await site.gateway.halt();
+    await cp(site.gateway.dataFolder, copiedFolder, { recursive: true });
 
-    await moved.start();
+    const moved = await startGateway({ settings: { DATA_FOLDER: copiedFolder } });
     const { link } = await site.phone({ via: { port: moved.port } });
     const result = await link.write('Speed', 55).finally(moved.stop);
 

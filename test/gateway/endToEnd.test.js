@@ -1,6 +1,6 @@
 import { CLOSE_CODES } from '@lineside/core/remote/messages.js';
 import { eventually } from '../support/eventually.js';
-import { untilFresh, untilOnline } from '../support/gateway/headlessPhone.js';
+import { retryUntil, untilFresh, untilOnline } from '../support/gateway/headlessPhone.js';
 import { ADDRESSES } from '../support/gateway/skid.js';
 import { overheat, useRealServer } from './useRealServer.js';
 
@@ -36,7 +36,7 @@ test.each([
     await end(signedIn);
 
     await eventually(() => expect(link.status.state).not.toBe('online'), { timeoutMs: 5000 });
-    await eventually(() => expect(link.status).toMatchObject({ state: 'error', error: { code }, retryAt: null }));
+    await retryUntil(link, () => expect(link.status).toMatchObject({ state: 'error', error: { code }, retryAt: null }));
 });
 
 test('an operator who is made a viewer comes back read-only', async () => {

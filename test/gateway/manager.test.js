@@ -26,6 +26,10 @@ describe('a running gateway', () => {
         },
     );
 
+    test('has its Manager on loopback only', () => {
+        expect(new URL(site.gateway.managerLink).hostname).toBe('127.0.0.1');
+    });
+
     test('takes the token out of the address bar, into a cookie that scripts cannot read', async () => {
         const { headers } = await httpFetch(site.gateway.managerLink);
 

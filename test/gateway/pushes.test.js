@@ -3,7 +3,6 @@ import { ADDRESSES } from '../support/gateway/skid.js';
 import { overheat, useRealServer } from './useRealServer.js';
 
 const world = useRealServer();
-const PATIENCE_MS = 45000;
 let phone;
 let session;
 
@@ -26,9 +25,7 @@ beforeEach(async () => {
 });
 
 async function bringBackForwarder(event) {
-    await eventually(() => expect(JSON.stringify(world.forwarder.received)).toContain(event.id), {
-        timeoutMs: PATIENCE_MS,
-    });
+    await world.server.eventually(() => expect(JSON.stringify(world.forwarder.received)).toContain(event.id));
     world.forwarder.setDown(false);
 }
 
@@ -47,10 +44,9 @@ test.each([
         await world.site.gateway.manager.reconnectToServer();
 
         const pushes = () => world.forwarder.pushes.filter(({ data }) => data.alarmId === event.id);
-        await eventually(
-            () => expect(pushes()).toMatchObject([{ token: 'device', data: { connectionId: 'bottling' } }]),
-            { timeoutMs: PATIENCE_MS },
+        await world.server.eventually(() =>
+            expect(pushes()).toMatchObject([{ token: 'device', data: { connectionId: 'bottling' } }]),
         );
     },
-    2 * PATIENCE_MS,
+    60000,
 );

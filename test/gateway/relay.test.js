@@ -3,7 +3,7 @@ import https from 'node:https';
 import { TUNNEL_PATH } from '@lineside/core/remote/server/uplink.js';
 import { readFingerprint, testGateway } from '@lineside/core/remote/visits.js';
 import { eventually } from '../support/eventually.js';
-import { createPhone, importProject, phoneOptions, untilOnline } from '../support/gateway/headlessPhone.js';
+import { createPhone, importProject, phoneOptions, retryUntil, untilOnline } from '../support/gateway/headlessPhone.js';
 import { ADDRESSES, SKID_TAGS } from '../support/gateway/skid.js';
 import { overheat, useRealServer } from './useRealServer.js';
 
@@ -100,6 +100,7 @@ test('a phone comes back after the plant’s internet was cut, with a tunnel hal
     await site.gateway.manager.reconnectToServer();
 
     await untilOnline(link);
+    await world.server.skip(5000);
     expect((await halfDialled).body.error.code).toBe('relayGatewayOffline');
 });
 
@@ -108,7 +109,7 @@ test('when the licence ends, a phone on the relay is told that it needs Pro', as
 
     await world.owner.endPro(world.plant);
 
-    await eventually(() =>
+    await retryUntil(link, () =>
         expect(link.status).toMatchObject({ state: 'error', error: { message: 'Relay needs Pro licence' } }),
     );
 });

@@ -18,14 +18,18 @@ export function useRealServer(settings) {
         },
     };
 
-    beforeAll(async () => {
+    async function startServerAndAddPlant() {
         world.forwarder = await startFakeForwarder();
         world.server = await startServer({ settings: { PUSH_URL: world.forwarder.url }, withDatabaseProxy: true });
         world.owner = await world.server.createOwner();
         world.plant = await world.owner.addGateway('Bottling');
         world.internet = await startProxy(Number(new URL(world.server.url).port));
-        const enrolment = { serverUrl: `http://127.0.0.1:${world.internet.port}`, code: world.plant.code };
-        world.site = await startSite({ settings, enrolment });
+        return { serverUrl: `http://127.0.0.1:${world.internet.port}`, code: world.plant.code };
+    }
+
+    beforeAll(async () => {
+        const enrolment = startServerAndAddPlant();
+        [world.site] = await Promise.all([startSite({ settings, enrolment }), enrolment]);
     }, 60000);
     afterEach(() => world.site.hangUp());
     afterAll(() =>

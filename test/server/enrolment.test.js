@@ -5,7 +5,6 @@ import {
     UPLINK_SILENCE_MS,
 } from '@lineside/core/remote/server/uplink.js';
 import { DAY_MS } from '@lineside/server/src/common/time.js';
-import { eventually } from '../support/eventually.js';
 import { dial, newGatewayKey, requestEnrolment, StandInGateway } from '../support/server/StandInGateway.js';
 import { refusal, shareServer } from './world.js';
 
@@ -85,7 +84,7 @@ test('a gateway hears of its new name', async () => {
 
     await world.owner.browser.submit(plant.path, { action: `${plant.path}/name`, values: { name: 'Line 2' } });
 
-    await eventually(() => expect(gateway.state.name).toBe('Line 2'));
+    await world.server.eventually(() => expect(gateway.state.name).toBe('Line 2'));
 });
 
 test('a gateway that dials again replaces its earlier socket and stays online', async () => {
@@ -117,8 +116,7 @@ test('a silent socket is dropped, and one with a heartbeat is kept', async () =>
     const beating = await world.openPlant();
 
     await world.server.skip(UPLINK_SILENCE_MS / 2);
-    beating.gateway.send({ type: 'heartbeat' });
-    await eventually(() => beating.gateway.latest('heartbeat'));
+    await beating.gateway.beat();
     await world.server.skip(UPLINK_SILENCE_MS / 2);
     await silent.gateway.closed;
 

@@ -1,11 +1,10 @@
 import { DAY_MS } from '@lineside/server/src/common/time.js';
-import { eventually } from '../support/eventually.js';
 import { enter, shareServer } from './world.js';
 
 const world = shareServer();
 
 function toBeTold(gateway, facts) {
-    return eventually(() => expect(gateway.state).toMatchObject(facts));
+    return world.server.eventually(() => expect(gateway.state).toMatchObject(facts));
 }
 
 test('without Pro the relay answers "Relay needs Pro licence"', async () => {

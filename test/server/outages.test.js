@@ -14,7 +14,7 @@ async function mendDatabase() {
 
 function toBeOffered({ token }, message) {
     const offer = expect.objectContaining({ tokens: [token], message });
-    return eventually(() => expect(world.forwarder.received).toContainEqual(offer));
+    return world.afterGathering(() => expect(world.forwarder.received).toContainEqual(offer));
 }
 
 afterEach(async () => {
@@ -136,7 +136,9 @@ describe('while PostgreSQL is away', () => {
         await world.server.skip(10 * MINUTE_MS);
         await eventually(() => expect(world.server.output).toContain('Watching for silent gateways failed'));
         await mendDatabase();
-        await eventually(() => expect(world.server.output).toContain('Watching for silent gateways works again'));
+        await world.server.eventually(() =>
+            expect(world.server.output).toContain('Watching for silent gateways works again'),
+        );
         await gateway.connect();
 
         await toGetNothingBut('1 warning');

@@ -2,7 +2,7 @@ import { eventually } from '../support/eventually.js';
 import { queryDatabase } from '../support/server/database.js';
 import { refusal, shareServer } from './world.js';
 
-// No test here moves the clock, so they can wait for their pushes side by side.
+// No test here moves the date by more than seconds, so they can wait for their pushes side by side.
 const world = shareServer();
 
 test.concurrent.each(['ios', 'android'])('an alarm reaches %s with the ids that open it', async (platform) => {
@@ -94,9 +94,9 @@ test.concurrent('more phones than the forwarder takes in one request are all rea
 
     await gateway.report({});
 
-    for (const inbox of inboxes) {
-        await inbox.toHold('1 critical alarm');
-    }
+    await world.afterGathering(() =>
+        expect(inboxes.map((inbox) => inbox.messages())).toEqual(Array(120).fill(['1 critical alarm'])),
+    );
 });
 
 test.concurrent.each([

@@ -4,6 +4,7 @@ import { shareServer } from './world.js';
 const FIRST = '1 critical alarm';
 const REPEAT = 'Not yet acknowledged. 1 critical alarm';
 const UNREACHABLE = expect.stringContaining('Gateway unreachable');
+const STORAGE_FAILING = expect.stringContaining('cannot save its alarms');
 const BACK = expect.stringContaining('The gateway is back');
 
 const world = shareServer();
@@ -44,6 +45,39 @@ test('one repeat counts the unacknowledged criticals, and no warning', async () 
     await world.server.skipDate(5 * MINUTE_MS);
 
     await inbox.toHold('3 critical alarms, 1 warning', 'Not yet acknowledged. 2 critical alarms');
+});
+
+test('in a flood a later critical waits ten seconds, and takes the waiting warnings with it', async () => {
+    const { gateway, inbox } = await world.openWatchedPlant();
+    await gateway.report(...Array(20).fill({}));
+    await inbox.toHold('20 critical alarms');
+
+    await gateway.report({ severity: 'warning' }, {});
+    await world.server.skipDate(10000);
+
+    await inbox.toHold('20 critical alarms', '1 critical alarm, 1 warning');
+});
+
+test('a gateway that cannot store its alarms is pushed once, and so is its recovery', async () => {
+    const { gateway, inbox, toGetNothingBut } = await world.openWatchedPlant();
+
+    gateway.isStorageFailing = true;
+    await gateway.beat();
+    await inbox.toHold(STORAGE_FAILING);
+    await toGetNothingBut(STORAGE_FAILING);
+    gateway.isStorageFailing = false;
+    await gateway.beat();
+
+    await inbox.toHold(STORAGE_FAILING, '1 warning', BACK);
+});
+
+test('the page of a gateway that cannot store its alarms says so', async () => {
+    const { plant, gateway, operator } = await world.openPlant();
+
+    gateway.isStorageFailing = true;
+    await gateway.beat();
+
+    expect((await operator.browser.open(plant.path)).text).toContain('cannot save its alarms');
 });
 
 test('a gateway that is silent for a minute is pushed once, and so is its return', async () => {

@@ -6,7 +6,8 @@ import { dial } from '../support/server/StandInGateway.js';
 import { enter, shareServer } from './world.js';
 
 const MEGABYTE = 1024 * 1024;
-const world = shareServer();
+const TUNNELS_PER_PERSON = 10;
+const world = shareServer({ settings: { RELAY_TUNNELS_PER_PERSON: TUNNELS_PER_PERSON } });
 
 test('bytes pass both ways unchanged', async () => {
     const { gateway, phone } = await world.openProPlant();
@@ -123,10 +124,35 @@ test.each([
     expect(await bystander.echo('still open')).toBe('still open');
 });
 
+test('a person who holds four ports waits for a fifth, while others are served', async () => {
+    const { gateway, phone } = await world.openProPlant();
+    const colleague = await world.owner.signInPhone();
+    const held = await Promise.all([1, 2, 3, 4].map(() => phone.relay(gateway.relayId)));
+    const fifth = phone.relay(gateway.relayId);
+    await phone.call('GET', '/me');
+
+    await colleague.relay(gateway.relayId);
+    expect(gateway.received.filter(({ type }) => type === 'tunnel')).toHaveLength(5);
+
+    await enter(held[0]);
+    expect(await (await enter(await fifth)).echo('fifth')).toBe('fifth');
+});
+
+test('a tunnel past a person’s limit is refused until one closes', async () => {
+    const { gateway, phone } = await world.openProPlant();
+    const open = async () => enter(await phone.relay(gateway.relayId));
+    const [first] = await Promise.all(Array.from({ length: TUNNELS_PER_PERSON }, open));
+    await expect(open()).rejects.toMatchObject({ code: 'relayLimitReached' });
+
+    first.socket.destroy();
+
+    expect(await (await eventually(open)).echo('next')).toBe('next');
+});
+
 test('200 phones that ask at once all get in through 50 ports', async () => {
     const { plant, gateway, phone } = await world.openProPlant();
     const accounts = [phone];
-    while (accounts.length < 20) {
+    while (accounts.length < 200 / TUNNELS_PER_PERSON) {
         accounts.push(await (await world.owner.addMember(plant, 'viewer')).signInPhone());
     }
     const names = Array.from({ length: 200 }, (_, index) => `phone ${index}`);

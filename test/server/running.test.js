@@ -20,6 +20,13 @@ test('a missing setting stops the start with its name', () => {
     expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(/^Set DATABASE_URL [^\n]+\n$/) });
 });
 
+test.each([
+    ['DATABASE_URL', () => ({ DATABASE_URL: new URL('/lineside_none', world.server.databaseUrl).href })],
+    ['PORT', () => ({ DATABASE_URL: world.server.databaseUrl, PORT: new URL(world.forwarder.url).port })],
+])('a %s that cannot be opened stops the start with its name', async (name, getSettings) => {
+    await expect(startServer({ settings: getSettings() })).rejects.toThrow(new RegExp(`Cannot open .* ${name}`));
+});
+
 test('the migrations make exactly the tables that the entities describe', () => {
     const dataSource = resolve('@lineside/server/src/database/data-source.js');
     const env = { DATABASE_URL: world.server.databaseUrl };
@@ -75,24 +82,24 @@ test('a server without a forwarder says that it sends no notifications', async (
     expect(await phone.call('POST', `${inbox.path}/test`)).toEqual(refusal(409, 'pushNotOffered'));
 });
 
-test('it shuts down cleanly with a gateway connected, a tunnel open and a port waiting', async () => {
-    const { gateway, phone } = await world.openProPlant();
-    await enter(await phone.relay(gateway.relayId));
-    await phone.relay(gateway.relayId);
+describe('restarted with a gateway connected, a tunnel open and a port waiting', () => {
+    let shutdown;
 
-    const exitCode = await world.server.halt();
-    const { output } = world.server;
-    await world.server.start();
+    beforeAll(async () => {
+        const { gateway, phone } = await world.openProPlant();
+        await enter(await phone.relay(gateway.relayId));
+        await phone.relay(gateway.relayId);
+        shutdown = { exitCode: await world.server.halt(), output: world.server.output };
+        await world.server.start();
+    });
 
-    expect(exitCode).toBe(0);
-    expect(output).not.toMatch(/error/i);
-});
+    test('it shuts down cleanly', () => {
+        expect(shutdown).toEqual({ exitCode: 0, output: expect.not.stringMatching(/error/i) });
+    });
 
-test('a server that has its owner prints no setup link', async () => {
-    await world.server.halt();
-    await world.server.start();
-
-    expect(world.server.setupLink()).toBeUndefined();
+    test('it prints no setup link, as it has its owner', () => {
+        expect(world.server.setupLink()).toBeUndefined();
+    });
 });
 
 test('behind https the session cookie is bound to the host and hidden from scripts', async () => {

@@ -2,7 +2,7 @@ import { createPublicKey } from 'node:crypto';
 import { isRevoked, ticketClaimsSchema } from '@lineside/core/remote/server/tickets.js';
 import { HOUR_MS } from '@lineside/server/src/common/time.js';
 import { jwtVerify } from 'jose';
-import { eventually } from '../support/eventually.js';
+import { StandInGateway } from '../support/server/StandInGateway.js';
 import { shareServer } from './world.js';
 
 const world = shareServer();
@@ -18,7 +18,7 @@ async function claimsOf(phone, gateway) {
 }
 
 function toHearOfRevocation(gateway, claims) {
-    return eventually(() => expect(isRevoked(claims, gateway.state.revocations)).toBe(true));
+    return world.server.eventually(() => expect(isRevoked(claims, gateway.state.revocations)).toBe(true));
 }
 
 test('a ticket names the person, the role and the one gateway', async () => {
@@ -82,6 +82,21 @@ test('a gateway that was offline hears of a removal in its first message', async
     expect(isRevoked(claims, gateway.received[0].revocations)).toBe(true);
 });
 
+test.each([
+    ['deleted', ({ path }) => world.owner.browser.submit(path, { action: `${path}/delete` })],
+    ['replaced', async (plant) => StandInGateway.enrol(world.server.url, await world.owner.makeEnrolmentCode(plant))],
+])('a gateway that was %s and enrols under another name honours no earlier ticket', async (_how, dismiss) => {
+    const { plant, gateway, phone } = await world.openPlant();
+    const claims = await claimsOf(phone, gateway);
+    await dismiss(plant);
+    const { code } = await world.owner.addGateway('Other hands');
+
+    const enrolledAgain = await StandInGateway.enrol(world.server.url, code, gateway.key);
+    await enrolledAgain.connect();
+
+    expect(isRevoked(claims, enrolledAgain.state.revocations)).toBe(true);
+});
+
 test('a ticket still holds after the server restarts', async () => {
     const { gateway, phone } = await world.openPlant();
     const ticket = await phone.ticket(gateway.fingerprint);
@@ -103,6 +118,6 @@ test('a ticket that has dropped off the list stays revoked, whatever the date at
     await world.owner.signIn();
     await gateway.connect();
 
-    await eventually(() => expect(gateway.state.revocations.ids).toEqual([]));
+    await world.server.eventually(() => expect(gateway.state.revocations.ids).toEqual([]));
     expect(isRevoked(claims, gateway.state.revocations)).toBe(true);
 });

@@ -3,21 +3,29 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { startFakeForwarder } from '@lineside/dev/push/fakeForwarder.js';
 import { eventually } from '../support/eventually.js';
+import { queryDatabase } from '../support/server/database.js';
 import { bodyOf } from '../support/server/httpFetch.js';
 import { StandInGateway } from '../support/server/StandInGateway.js';
 import { startServer } from '../support/server/startServer.js';
 
 /** One server, its owner and a push forwarder for the tests of a file. Each test opens a plant of its own. */
 export function shareServer({ settings, ...options } = {}) {
+    // Making an RSA key takes longer than most tests, so each test's gateways leave theirs to the next.
+    const spareKeys = [];
+    let gatewaysOfTest = [];
+
     const world = {
         async openPlant(name = 'Bottling') {
             // A browser of its own, since tests may open their plants side by side.
             const owner = world.server.person(world.owner.account);
-            await owner.signIn();
+            owner.browser.cookies = new Map(world.owner.browser.cookies);
             const plant = await owner.addGateway(name);
-            const gateway = await StandInGateway.enrol(world.server.url, plant.code);
+            const [gateway, operator] = await Promise.all([
+                StandInGateway.enrol(world.server.url, plant.code, spareKeys.pop()),
+                owner.addMember(plant, 'operator'),
+            ]);
+            gatewaysOfTest.push(gateway);
             await gateway.connect();
-            const operator = await owner.addMember(plant, 'operator');
             return { plant, gateway, operator, phone: await operator.signInPhone() };
         },
 
@@ -32,10 +40,10 @@ export function shareServer({ settings, ...options } = {}) {
             const opened = await world.openPlant();
             const inbox = await world.register(opened.phone, opened.gateway, changes);
 
-            // A warning raised now takes longer than any push that is already due, so it marks the end.
+            // A warning that is gathered for its real second comes after any push that is already due.
             async function toGetNothingBut(...expected) {
                 await opened.gateway.report({ severity: 'warning' });
-                await inbox.toHold(...expected, '1 warning');
+                await world.server.eventually(() => expect(inbox.messages()).toEqual([...expected, '1 warning']));
             }
             return { ...opened, inbox, toGetNothingBut };
         },
@@ -51,9 +59,16 @@ export function shareServer({ settings, ...options } = {}) {
                 connectionId,
                 token: device.token,
                 pushes,
+                messages,
                 wasTried: () => world.forwarder.received.some(({ tokens }) => tokens.includes(device.token)),
-                toHold: (...expected) => eventually(() => expect(messages()).toEqual(expected), { timeoutMs: 20000 }),
+                toHold: (...expected) => world.afterGathering(() => expect(messages()).toEqual(expected)),
             };
+        },
+
+        /** Skips the second for which new alarms are gathered, and waits for `check` to pass. */
+        async afterGathering(check) {
+            await world.server.skipDate(1000);
+            await world.server.eventually(check);
         },
 
         /** A long skip ends the owner's browser session, so they sign in again. */
@@ -67,6 +82,15 @@ export function shareServer({ settings, ...options } = {}) {
         world.forwarder = await startFakeForwarder();
         world.server = await startServer({ settings: { PUSH_URL: world.forwarder.url, ...settings }, ...options });
         world.owner = await world.server.createOwner();
+    }, 60000);
+    beforeEach(() => {
+        gatewaysOfTest = [];
+    });
+    afterEach(async () => {
+        for (const { fingerprint, key } of gatewaysOfTest) {
+            await queryDatabase(world.server.databaseUrl, 'DELETE FROM gateways WHERE fingerprint = $1', [fingerprint]);
+            spareKeys.push(key);
+        }
     });
     afterAll(async () => {
         await world.server?.stop();

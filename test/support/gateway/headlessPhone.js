@@ -46,10 +46,16 @@ export async function importProject(options) {
     return (await readProjectFile(text, options.platform.crypto)).project;
 }
 
-/** Cuts each backoff short, so that a test need not sit it out. */
-export function untilOnline(link) {
+/** `eventually`, cutting each of the link's backoffs short, so that a test need not sit it out. */
+export function retryUntil(link, check) {
     return eventually(() => {
         link.retryNow();
+        return check();
+    });
+}
+
+export function untilOnline(link) {
+    return retryUntil(link, () => {
         if (!link.status.hasCaughtUp) {
             throw new Error(`The phone is not online: ${link.status.error?.message}`);
         }

@@ -7,14 +7,14 @@ import { startProxy } from './startProxy.js';
 
 /**
  * The skid's PLC fake behind a real gateway that is enrolled, runs the project and has Remote control on. Its server is
- * a fake, unless `enrolment` gives `{ serverUrl, code }` of a real one. `parts` replace parts of the project.
+ * a fake, unless `enrolment` is or promises `{ serverUrl, code }` of a real one. `parts` replace parts of the project.
  */
 export async function startSite({ parts, settings, enrolment } = {}) {
     const server = enrolment ? null : await startGatewayServerFake();
     const plc = await startSkidPlc();
     const gateway = await startGateway({ settings: { POLL_MS: 300, ...settings } });
     await gateway.manager.install(await skidFileText(plc, parts));
-    await gateway.manager.enrol(enrolment ?? { serverUrl: server.url, code: server.code });
+    await gateway.manager.enrol((await enrolment) ?? { serverUrl: server.url, code: server.code });
     await gateway.manager.setRemoteControl(true);
     const connection = await gateway.manager.connection();
     const cleanUps = [];

@@ -5,11 +5,11 @@ import pg from 'pg';
 
 const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
 
-export async function queryDatabase(connectionString, sql) {
+export async function queryDatabase(connectionString, sql, values) {
     const client = new pg.Client({ connectionString });
     await client.connect();
     try {
-        return (await client.query(sql)).rows;
+        return (await client.query(sql, values)).rows;
     } finally {
         await client.end();
     }
