@@ -83,9 +83,20 @@ test('Open offers to save unsaved work first', async ({ designer }) => {
     await chooseFile(designer, 'Open', await projectFileText({ name: 'Oven' }));
 
     const savedText = await download(button(designer.getByRole('dialog'), 'Save'));
+    await button(designer, 'Continue').click();
 
     expect(JSON.parse(savedText).name).toBe('Mixer');
     await expect(designer.getByRole('banner')).toContainText('Oven');
+});
+
+test('work stays until the person says that its download arrived', async ({ designer }) => {
+    await field(designer, 'Project name').fill('Mixer');
+    await button(designer, 'New').click();
+    await download(button(designer.getByRole('dialog'), 'Save'));
+
+    const savedAgain = await download(button(designer, 'Save again'));
+
+    expect(JSON.parse(savedAgain).name).toBe('Mixer');
 });
 
 test('a file that was edited by hand opens, with a warning and its problems', async ({ designer }) => {

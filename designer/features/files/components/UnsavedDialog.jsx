@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import useProject from '../../../hooks/useProject';
@@ -5,6 +6,7 @@ import { saveProject } from '../services/saveProject';
 
 export default function UnsavedDialog({ onProceed, onClose }) {
     const name = useProject((project) => project.name);
+    const [isDownloading, setIsDownloading] = useState(false);
 
     function proceed() {
         onClose();
@@ -12,9 +14,25 @@ export default function UnsavedDialog({ onProceed, onClose }) {
     }
 
     async function handleSave() {
-        if (await saveProject()) {
-            proceed();
-        }
+        setIsDownloading(await saveProject());
+    }
+
+    // A page is not told whether the person cancelled the browser's own "Save as".
+    if (isDownloading) {
+        return (
+            <Dialog
+                title="Do you have the file?"
+                onClose={onClose}
+                actions={
+                    <>
+                        <Button label="Save again" onClick={handleSave} />
+                        <Button label="Continue" variant="primary" onClick={proceed} />
+                    </>
+                }
+            >
+                <p className="secondary">Continue once your browser has saved “{name}”.</p>
+            </Dialog>
+        );
     }
 
     return (
