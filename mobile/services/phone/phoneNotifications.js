@@ -13,12 +13,21 @@ function deviceTokenOf({ type, data }) {
     return { platform: type, token: data };
 }
 
+/** From Android 13 the status is 'denied' before anybody was asked. Asking makes the channel, which tells them apart. */
+async function readPermission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'denied' && canAskAgain && !(await Notifications.getNotificationChannelAsync(ALARM_CHANNEL_ID))) {
+        return 'undetermined';
+    }
+    return status;
+}
+
 export function createPhoneNotifications() {
     const handledTaps = new Set();
     Notifications.setNotificationHandler({ handleNotification: async () => SHOW_IN_FOREGROUND });
 
     return {
-        permission: async () => (await Notifications.getPermissionsAsync()).status,
+        permission: readPermission,
 
         /** Android shows its prompt only once a channel exists. */
         async requestPermission({ channelName }) {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { createQueue } from '../../utils/createQueue';
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 const USED_KEYS = 'secureStoreKeys';
@@ -29,24 +30,30 @@ async function loadUsedKeys() {
 }
 
 export function createPhoneSecureStore() {
-    const loading = loadUsedKeys();
+    const enqueue = createQueue();
+    let usedKeys = null;
+
+    /** Calls run one at a time. If the list could not be loaded, the next call tries again. */
+    function onceLoaded(work) {
+        return enqueue(async () => {
+            usedKeys ??= await loadUsedKeys();
+            return work();
+        });
+    }
+
+    /** No secret is stored before the list is, or the next launch would take it for an earlier installation's. */
+    async function store(key, text) {
+        if (!usedKeys.includes(key)) {
+            await SecureStore.setItemAsync(slotKey(usedKeys.length), key, OPTIONS);
+            await AsyncStorage.setItem(USED_KEYS, JSON.stringify([...usedKeys, key]));
+            usedKeys.push(key);
+        }
+        await SecureStore.setItemAsync(key, text, OPTIONS);
+    }
+
     return {
-        async get(key) {
-            await loading;
-            return SecureStore.getItemAsync(key, OPTIONS);
-        },
-        async set(key, text) {
-            const usedKeys = await loading;
-            if (!usedKeys.includes(key)) {
-                usedKeys.push(key);
-                await SecureStore.setItemAsync(slotKey(usedKeys.length - 1), key, OPTIONS);
-                await AsyncStorage.setItem(USED_KEYS, JSON.stringify(usedKeys));
-            }
-            await SecureStore.setItemAsync(key, text, OPTIONS);
-        },
-        async remove(key) {
-            await loading;
-            await SecureStore.deleteItemAsync(key, OPTIONS);
-        },
+        get: (key) => onceLoaded(() => SecureStore.getItemAsync(key, OPTIONS)),
+        set: (key, text) => onceLoaded(() => store(key, text)),
+        remove: (key) => onceLoaded(() => SecureStore.deleteItemAsync(key, OPTIONS)),
     };
 }
