@@ -4,12 +4,14 @@ import { createQueue } from '../utils/createQueue';
 
 const STARTING = { runtime: null, error: null };
 
+// A run has closed its sockets and its database before the next one opens them. The queue outlives the component,
+// since Android mounts the whole app afresh when the system's text size changes.
+const enqueue = createQueue();
+
 /** Runs the app for as long as the caller is mounted. Returns `{ runtime, error, retry }`. */
 export default function useStartedRuntime(services) {
     const [start, setStart] = useState(STARTING);
     const [attempt, setAttempt] = useState(1);
-    // A run has closed its sockets and its database before the next one opens them.
-    const [enqueue] = useState(createQueue);
 
     useEffect(() => {
         let runtime = null;
@@ -20,7 +22,7 @@ export default function useStartedRuntime(services) {
         return () => {
             enqueue(() => runtime?.stop());
         };
-    }, [services, attempt, enqueue]);
+    }, [services, attempt]);
 
     function retry() {
         setStart(STARTING);

@@ -65,3 +65,17 @@ test('storage that cannot be opened is said so, and a second try loses nothing',
 
     expect(await screen.findByText('25.0')).toBeOnTheScreen();
 });
+
+test('an app that Android mounts afresh starts only once its last run has stopped', async () => {
+    const { phone } = await launchOnPumpSkid();
+    const wasOpenAlready = [];
+    jest.spyOn(phone.services, 'openDatabase').mockImplementation(() => {
+        wasOpenAlready.push(phone.sqlite.isOpen);
+        return phone.sqlite.open();
+    });
+
+    await phone.remount();
+
+    await screen.findByText('25.0');
+    expect(wasOpenAlready).toEqual([false]);
+});

@@ -2,7 +2,7 @@ import App from '@lineside/mobile/App';
 import { seedApp } from '@lineside/preview/seedApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderAsync } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { projectFileText } from '../buildProject.js';
 import { eventually } from '../eventually.js';
 import { system } from './system.js';
@@ -76,7 +76,7 @@ export async function launchApp({
         async start(startPath) {
             system.appState = 'active';
             system.launchUrl = startPath ? linkTo(startPath) : null;
-            rendered = await renderAsync(<App services={services} />);
+            rendered = await renderAsync(<App services={services} />, { wrapper: View });
         },
         async quit() {
             await rendered?.unmountAsync();
@@ -91,6 +91,9 @@ export async function launchApp({
             await phone.quit();
             await phone.start(startPath);
         },
+
+        /** As when Android rebuilds its activity: the app is mounted afresh, with no pause after the unmount. */
+        remount: () => rendered.rerenderAsync(<App key="remounted" services={services} />),
 
         rotate,
         goInactive: () => setAppState('inactive'),
