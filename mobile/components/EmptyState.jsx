@@ -4,9 +4,9 @@ import AppText from './AppText';
 import Button from './Button';
 import IconWell from './IconWell';
 
-export default function EmptyState({ icon, title, hint, actionLabel, onAction, style }) {
+export default function EmptyState({ icon, title, hint, actionLabel, onAction }) {
     return (
-        <View style={[styles.state, style]}>
+        <View style={styles.state}>
             <IconWell icon={icon} color={COLORS.sectionLabel} size={64} />
             <AppText role="heading" preset="row" style={[styles.text, styles.title]}>
                 {title}

@@ -3,6 +3,7 @@ import { formatNumber } from '@lineside/core/project/formatting.js';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { COLORS } from '../constants/colors';
+import { dateText } from '../utils/dateText';
 import { FONTS } from '../utils/textPresets';
 import AppText from './AppText';
 
@@ -41,11 +42,6 @@ function axisWidthOf([low, high]) {
     return Math.max(low.toFixed(decimals).length, high.toFixed(decimals).length) * DIGIT_WIDTH + Y_LABEL_GAP;
 }
 
-function clockTimes(times, locale) {
-    const format = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', second: '2-digit' });
-    return times.map((time) => format.format(time));
-}
-
 /**
  * `{ t, value }` samples on a time axis that runs `from` one wall time `to` another. A null value is a gap.
  *
@@ -63,7 +59,7 @@ export default function TrendChart({
     min,
     max,
     thresholds = [],
-    timeLabels = clockTimes([from, to], locale),
+    timeLabels = [from, to].map((time) => dateText(time, 'time', locale)),
     color = COLORS.accentText,
 }) {
     const inWindow = samples.filter(({ t }) => t >= from && t <= to);

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Line, Path } from 'react-native-svg';
 import TrendChart from './TrendChart';
 
-function draw(valueByTime, props) {
+function renderChart(valueByTime, props) {
     const samples = Object.entries(valueByTime).map(([t, value]) => ({ t: Number(t), value }));
     render(
         <TrendChart
@@ -16,6 +16,10 @@ function draw(valueByTime, props) {
             {...props}
         />,
     );
+}
+
+function draw(valueByTime, chartProps) {
+    renderChart(valueByTime, chartProps);
     const { d } = screen.UNSAFE_getAllByType(Path).find(({ props }) => props.stroke === 'teal').props;
     return [...d.matchAll(/([A-Z]) ?([\d.]+)[ ,]([\d.]+)/g)].map(([, command, x, y]) => ({
         command,
@@ -54,4 +58,14 @@ test('a threshold that the values never reach is drawn above them', () => {
     const { y1 } = screen.UNSAFE_getAllByType(Line).find(({ props }) => props.stroke === 'red').props;
     expect(y1).toBeGreaterThan(0);
     expect(y1).toBeLessThan(points[1].y);
+});
+
+test.each([
+    ['no samples', {}],
+    ['one sample', { 500: 3 }],
+    ['nothing but zeros', { 100: 0, 200: 0 }],
+])('a chart of %s holds no NaN, which would crash Android’s path parser', (_name, valueByTime) => {
+    renderChart(valueByTime);
+
+    expect(JSON.stringify(screen.toJSON())).not.toContain('NaN');
 });

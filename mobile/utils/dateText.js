@@ -1,4 +1,4 @@
-const TIME = { hour: 'numeric', minute: '2-digit', second: '2-digit' };
+const TIME = { hour: '2-digit', minute: '2-digit', second: '2-digit' };
 const DATE = { year: 'numeric', month: 'short', day: 'numeric' };
 const STYLES = { time: TIME, date: DATE, dateTime: { ...DATE, ...TIME } };
 

@@ -1,3 +1,4 @@
+import { dateText } from '@lineside/mobile/utils/dateText';
 import { screen } from '@testing-library/react-native';
 import { alarmRows, openAlarmSkid, storedAlarm, TEMPERATURE } from '../support/app/alarmSkid.js';
 import { longPress, tap } from '../support/app/gestures.js';
@@ -12,7 +13,7 @@ test('check 8: a tag at 85 raises "gt 80" as unacknowledged, and Acknowledge sho
     await tap(/Too hot. Active/);
     await tap('Acknowledge');
 
-    const now = new Date(clock.wallNow()).toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'medium' });
+    const now = dateText(clock.wallNow(), 'dateTime', 'en-US');
     expect(await screen.findByText('Active, acknowledged')).toBeOnTheScreen();
     expect(screen.getByLabelText(`Acknowledged: ${now}`)).toBeOnTheScreen();
 });

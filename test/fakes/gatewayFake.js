@@ -155,6 +155,8 @@ export async function startGatewayFake({ projectText, values = {}, clock = nodeP
         async stop() {
             clock.clearTimeout(pollTimer);
             streams.forEach((stream) => stream.destroy());
+            // A phone that is still in its handshake would keep the server open.
+            server.on('secureConnection', (stream) => stream.destroy());
             await new Promise((resolve) => server.close(resolve));
         },
     };

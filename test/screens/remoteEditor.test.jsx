@@ -2,6 +2,7 @@ import { formatFingerprint } from '@lineside/core/remote/fingerprint.js';
 import { screen } from '@testing-library/react-native';
 import { fillIn, tap } from '../support/app/gestures.js';
 import { RELAY_ID, startBottlingGateway, startRemoteSite } from '../support/app/remoteSite.js';
+import { eventually } from '../support/eventually.js';
 
 const NEW_REMOTE = '/connection-editor?mode=remote';
 let site;
@@ -152,4 +153,14 @@ test('Connections offers the account’s gateways that are not on this phone', a
     await tap(/Bottling/);
 
     expect(await screen.findByLabelText('Relay ID')).toHaveDisplayValue(RELAY_ID);
+});
+
+test('Project Import shows its progress while the gateway sends the project', async () => {
+    const site = await startRemoteSite();
+    site.gateway.ignoredTypes.push('project');
+
+    await site.launch({ path: '/project-import?connectionId=bottling' });
+
+    await eventually(() => expect(site.gateway.messagesOf('project')).toHaveLength(1));
+    expect(screen.getByRole('progressbar', { name: 'Fetching the project' })).toBeOnTheScreen();
 });

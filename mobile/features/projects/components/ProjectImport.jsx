@@ -13,14 +13,14 @@ import SubPageHeader from '../../../components/SubPageHeader';
 import useAction from '../../../hooks/useAction';
 import useErrorText from '../../../hooks/useErrorText';
 import useRuntime from '../../../hooks/useRuntime';
+import { dateText } from '../../../utils/dateText';
 import useAccount from '../../account/hooks/useAccount';
 import useProject from '../../connections/hooks/useProject';
 import GatewayProblem from '../../remote/components/GatewayProblem';
 import { PROJECT_SOURCES } from '../services/projectSources';
+import FetchProgress from './FetchProgress';
 import ProjectOffer from './ProjectOffer';
 import ProjectSummary from './ProjectSummary';
-
-const DATE_AND_TIME = { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
 
 export default function ProjectImport({ connection }) {
     const { t, i18n } = useTranslation('projects');
@@ -29,8 +29,9 @@ export default function ProjectImport({ connection }) {
     const runtime = useRuntime();
     const installed = useProject(connection.id);
     const [offer, setOffer] = useState(null);
-    const [percent, setPercent] = useState(null);
+    const [percent, setPercent] = useState(0);
     const { session } = useAccount();
+    const isRemote = connection.mode === 'remote';
     const sourceText = (key) => t(`sources.${connection.mode}.${key}`);
 
     function handleOpen() {
@@ -48,12 +49,12 @@ export default function ProjectImport({ connection }) {
             setOffer(null);
             throw error;
         } finally {
-            setPercent(null);
+            setPercent(0);
         }
     });
 
     // A gateway has one project, so there is nothing to choose. It is fetched at once, and again after a sign-in.
-    const fetchUnasked = useEffectEvent(() => connection.mode === 'remote' && loading.run());
+    const fetchUnasked = useEffectEvent(() => isRemote && loading.run());
     useEffect(() => {
         fetchUnasked();
     }, [session]);
@@ -65,7 +66,8 @@ export default function ProjectImport({ connection }) {
         handleOpen();
     });
 
-    const isUpToDate = connection.mode === 'remote' && installed && offer?.project?.checksum === installed.checksum;
+    const isFetching = isRemote && loading.isBusy;
+    const isUpToDate = isRemote && installed && offer?.project?.checksum === installed.checksum;
 
     const footer = (
         <>
@@ -74,7 +76,7 @@ export default function ProjectImport({ connection }) {
             )}
             <Columns>
                 <Button
-                    label={percent === null ? sourceText('load') : t('progress', { percent })}
+                    label={sourceText('load')}
                     variant={offer?.project || installed ? 'secondary' : 'primary'}
                     isBusy={loading.isBusy}
                     disabled={installing.isBusy}
@@ -101,6 +103,7 @@ export default function ProjectImport({ connection }) {
             ) : (
                 loading.error && <Banner tone="error" title={sourceText('failed')} message={sourceText('failedHint')} />
             )}
+            {isFetching && <FetchProgress percent={percent} />}
             {isUpToDate && <Banner tone="good" message={t('sources.remote.upToDate')} />}
             {offer && !isUpToDate && <ProjectOffer offer={offer} installed={installed} connection={connection} />}
             {installed && (
@@ -108,11 +111,13 @@ export default function ProjectImport({ connection }) {
                     title={t('installed')}
                     project={installed}
                     note={t('installedAt', {
-                        when: new Date(installed.installedAt).toLocaleString(i18n.language, DATE_AND_TIME),
+                        when: dateText(installed.installedAt, 'dateTime', i18n.language),
                     })}
                 />
             )}
-            {!offer && !installed && <EmptyState icon={FileDown} title={t('none')} hint={sourceText('hint')} />}
+            {!offer && !installed && !isFetching && (
+                <EmptyState icon={FileDown} title={t('none')} hint={sourceText('hint')} />
+            )}
         </Page>
     );
 }
