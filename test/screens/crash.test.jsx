@@ -83,6 +83,17 @@ describe('a screen that fails to render', () => {
         await waitFor(() => expect(device.get(JOG_COIL)).toBe(false));
     });
 
+    test('names a held button whose release did not land', async () => {
+        const { device } = await openRunner();
+        await holdJog(device);
+        const stopOnCrash = () => device.setSilent(true);
+        jest.spyOn(console, 'error').mockImplementation(stopOnCrash);
+
+        await failToRender(device);
+
+        expect(await screen.findByText(/may still see this as pressed: Jog/)).toBeOnTheScreen();
+    });
+
     test('can be reopened once the cause is gone', async () => {
         const { device } = await openRunner();
         await failToRender(device);

@@ -10,6 +10,8 @@ import IconWell from '../../../components/IconWell';
 import Page from '../../../components/Page';
 import { COLORS } from '../../../constants/colors';
 import useRuntime from '../../../hooks/useRuntime';
+import OwedReleasesBanner from '../../connections/components/OwedReleasesBanner';
+import useConnections from '../../connections/hooks/useConnections';
 import UnlockSheet from '../../kiosk/components/UnlockSheet';
 import useIsLocked from '../../kiosk/hooks/useIsLocked';
 import useLockedBackButton from '../../kiosk/hooks/useLockedBackButton';
@@ -23,6 +25,7 @@ export default function CrashScreen({ error, onRetry }) {
     const { t } = useTranslation('crash');
     const { crashes, annunciator } = useRuntime();
     const changeSettings = useChangeSettings();
+    const connections = useConnections();
     const { report } = useCrashReport();
     const { news, isSounding } = useStore(annunciator.store);
     const isLocked = useIsLocked();
@@ -59,6 +62,9 @@ export default function CrashScreen({ error, onRetry }) {
                     {t('message')}
                 </AppText>
             </View>
+            {connections.map(({ id }) => (
+                <OwedReleasesBanner key={id} connectionId={id} />
+            ))}
             {isSounding && (
                 <Banner
                     tone="error"
