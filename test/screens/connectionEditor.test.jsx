@@ -120,7 +120,7 @@ describe('the form', () => {
 
         await fillIn({ Port: 502 });
 
-        await eventually(() => expect(screen.queryByRole('alert')).toBeNull());
+        await eventually(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
     });
 
     test('shows saved TSAPs as LOGO! Soft Comfort does', async () => {

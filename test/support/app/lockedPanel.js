@@ -24,7 +24,7 @@ export async function typeDigits(digits) {
 export async function enterDigits(digits, button = 'Unlock') {
     await typeDigits(digits);
     await tap(button);
-    await waitFor(() => expect(screen.queryAllByRole('button', { busy: true })).toHaveLength(0));
+    await waitFor(() => expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen());
 }
 
 /** Goes through the sheet that takes a new PIN. */
