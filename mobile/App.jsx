@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import StartFailure from './components/StartFailure';
 import { COLORS } from './constants/colors';
 import { FONT_FILES } from './constants/fontFiles';
+import TouchWatcher from './features/runner/components/TouchWatcher';
 import KeepAwake from './features/settings/components/KeepAwake';
 import useOrientationRule from './hooks/useOrientationRule';
 import { RuntimeContext } from './hooks/useRuntime';
@@ -40,7 +41,7 @@ export default function App({ services }) {
             {isReady && runtime && (
                 <RuntimeContext value={runtime}>
                     <KeepAwake />
-                    {ROUTER}
+                    <TouchWatcher>{ROUTER}</TouchWatcher>
                 </RuntimeContext>
             )}
         </GestureHandlerRootView>

@@ -35,6 +35,11 @@ export default function RootLayout() {
                         <Stack.Screen name="sign-in" />
                         <Stack.Screen name="signed-in" />
                     </Stack.Protected>
+                    {/* From iOS 26 a swipe anywhere goes back, as wiping the glass would. */}
+                    <Stack.Screen
+                        name="runner/[connectionId]"
+                        options={{ gestureEnabled: !isLocked, fullScreenGestureEnabled: false }}
+                    />
                 </Stack>
             </AlarmBannerHost>
             <CrashOffer />

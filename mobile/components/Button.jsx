@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { COLORS } from '../constants/colors';
+import { MAX_TEXT_SCALE } from '../utils/textPresets';
 import AppText from './AppText';
 
 const VARIANTS = {
@@ -15,6 +16,7 @@ export default function Button({
     variant = 'primary',
     isBusy = false,
     disabled = false,
+    maxFontSizeMultiplier = MAX_TEXT_SCALE,
     style,
     ...pressableProps
 }) {
@@ -36,7 +38,7 @@ export default function Button({
         >
             {isBusy && <ActivityIndicator size="small" color={ink} />}
             {Icon && !isBusy && <Icon size={20} color={ink} />}
-            <AppText preset="button" color={ink} style={styles.label}>
+            <AppText preset="button" color={ink} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>
                 {label}
             </AppText>
         </Pressable>

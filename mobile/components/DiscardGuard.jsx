@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Dialog from './Dialog';
@@ -8,8 +8,16 @@ import Dialog from './Dialog';
 export default function DiscardGuard({ hasUnsavedInput }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const route = useRoute();
     const [heldAction, setHeldAction] = useState(null);
-    usePreventRemove(hasUnsavedInput, ({ data }) => setHeldAction(data.action));
+
+    usePreventRemove(hasUnsavedInput, ({ data }) => {
+        setHeldAction(data.action);
+        // An alarm may have been opened on top, and would hide the question.
+        if (!navigation.isFocused()) {
+            navigation.popTo(route.name, route.params);
+        }
+    });
 
     function handleDiscard() {
         setHeldAction(null);

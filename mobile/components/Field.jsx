@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { COLORS } from '../constants/colors';
-import { FONTS } from '../utils/textPresets';
+import { FONTS, MAX_TEXT_SCALE } from '../utils/textPresets';
 import AppText from './AppText';
 
 /** A labelled text input. An `error` takes the place of the `hint`. */
@@ -28,6 +28,7 @@ export default function Field({ label, hint, error, isMono = false, style, onFoc
                 autoCapitalize="none"
                 autoCorrect={false}
                 keyboardAppearance="dark"
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
                 placeholderTextColor={COLORS.secondary}
                 selectionColor={COLORS.accentText}
                 style={[styles.input, isMono && styles.mono, isFocused && styles.focused, error && styles.invalid]}
@@ -61,8 +62,6 @@ const styles = StyleSheet.create({
         color: COLORS.text,
         fontFamily: FONTS.regular,
         fontSize: 16,
-        outlineWidth: 0,
-        outlineStyle: 'solid',
     },
     mono: { fontFamily: FONTS.mono },
     focused: { borderColor: COLORS.accentText },

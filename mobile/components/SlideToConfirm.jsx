@@ -13,16 +13,21 @@ const RETURN_MS = 200;
 /** Fires when the knob is let go past three quarters of its way. A tap does nothing. */
 export default function SlideToConfirm({ label, onConfirm }) {
     const [travel, setTravel] = useState(Infinity);
-    const startX = useRef(0);
+    const landing = useRef(null);
     const offset = useSharedValue(0);
     const knob = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     const trail = useAnimatedStyle(() => ({ width: KNOB + offset.get() }));
 
-    const distanceOf = ({ nativeEvent }) => Math.min(travel, Math.max(0, nativeEvent.pageX - startX.current));
     const slideBack = () => offset.set(withTiming(0, { duration: RETURN_MS }));
 
-    function handleGrant({ nativeEvent }) {
-        startX.current = nativeEvent.pageX;
+    /** The knob hears of every finger on the glass. Only the one that landed on it can move it. */
+    function distanceOf({ nativeEvent: { identifier, pageX } }) {
+        const distance = identifier === landing.current.identifier ? pageX - landing.current.pageX : 0;
+        return Math.min(travel, Math.max(0, distance));
+    }
+
+    function handleGrant({ nativeEvent: { identifier, pageX } }) {
+        landing.current = { identifier, pageX };
         // On Android this keeps a scroll view around the slider from taking the drag.
         return true;
     }
@@ -69,7 +74,7 @@ export default function SlideToConfirm({ label, onConfirm }) {
 
 const styles = StyleSheet.create({
     track: { height: KNOB + 2 * INSET, borderRadius: 999, justifyContent: 'center', backgroundColor: COLORS.track },
-    label: { paddingStart: KNOB, paddingEnd: 12, textAlign: 'center', userSelect: 'none' },
+    label: { paddingStart: KNOB, paddingEnd: 12, textAlign: 'center' },
     trail: {
         position: 'absolute',
         start: INSET,

@@ -10,6 +10,7 @@ import { LinkManager } from '../features/connections/services/LinkManager';
 import { Crashes } from '../features/crash/services/Crashes';
 import { Kiosk } from '../features/kiosk/services/Kiosk';
 import { createRemoteMode, startRemoteMode } from '../features/remote/services/remoteMode';
+import { createTapFilter } from '../features/runner/utils/createTapFilter';
 import { Database } from './database/Database';
 import { loadSettings } from './settings';
 
@@ -53,6 +54,7 @@ export async function startRuntime(services) {
         watchLog,
         kiosk,
         crashes,
+        taps: createTapFilter(clock),
         notificationPermission: createStore(() => null),
         ...createRemoteMode({ services, settings, database, connections }),
         async stop() {

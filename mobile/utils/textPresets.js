@@ -9,6 +9,9 @@ export const FONTS = {
     mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
+// WCAG asks for twice the size. iOS goes on to 3.6 times, at which one word is wider than a phone.
+export const MAX_TEXT_SCALE = 2;
+
 export const TEXT_PRESETS = {
     liveValue: { fontFamily: FONTS.semibold, fontSize: 52, fontVariant: ['tabular-nums'] },
     pageTitle: { fontFamily: FONTS.bold, fontSize: 32 },

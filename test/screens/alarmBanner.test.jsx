@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 import { LEVEL, openAlarmSkid, PRESSURE, TEMPERATURE } from '../support/app/alarmSkid.js';
-import { tap } from '../support/app/gestures.js';
+import { fillIn, inOpenSheet, tap } from '../support/app/gestures.js';
 import { system } from '../support/app/system.js';
 
 function banner() {
@@ -39,6 +39,46 @@ describe('the banner', () => {
         await tap(/^Critical alarm/);
 
         expect(await screen.findByText('Slow the pump.')).toBeOnTheScreen();
+    });
+
+    test('can be silenced above an open sheet, which stays open', async () => {
+        const { pass } = await soundTooHot({ path: '/connections' });
+        await tap('Add a connection');
+        await pass(500);
+
+        await fireEventAsync.press(inOpenSheet().getByText('Silence'));
+
+        expect(system.speaker.isOn).toBe(false);
+        expect(screen.getByText('Direct panel')).toBeOnTheScreen();
+    });
+
+    test('opens its alarm with no sheet left on top', async () => {
+        const { pass } = await soundTooHot({ path: '/connections' });
+        await tap('Add a connection');
+        await pass(500);
+
+        await fireEventAsync.press(inOpenSheet().getByText('Too hot'));
+
+        await screen.findByText('Slow the pump.');
+        expect(screen.queryByText('Direct panel', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('leads away from typed text only after the question about it', async () => {
+        const { phone } = await soundTooHot();
+        await phone.openLink('/connection-editor?connectionId=skid');
+        await fillIn({ Name: 'Skid 2' });
+        await tap(/^Critical alarm/);
+
+        await tap('Open machine');
+        await tap('Keep editing');
+
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue('Skid 2');
+    });
+
+    test('has the status that it covers shown in place of the view switch', async () => {
+        await soundTooHot();
+
+        expect(screen.getAllByLabelText('Connection status: Online', { includeHiddenElements: true })).toHaveLength(2);
     });
 
     test('waits for a finger that is where it would appear', async () => {

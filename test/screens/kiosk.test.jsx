@@ -85,6 +85,7 @@ describe('a locked Runner', () => {
 
         await tap('Critical alarm. Too hot. Press');
 
+        expect(screen.getByText('Unlock the panel to open this alarm')).toBeOnTheScreen();
         await expectLockedOnSkid();
     });
 

@@ -44,6 +44,16 @@ test('a pulse is on for 300 ms', async () => {
     await expectOnThenOff(device);
 });
 
+test('a pulse ends when the app is left, although Android stops every timer then', async () => {
+    const { device, phone } = await openButton('pulse');
+    await tap('Jog');
+    await eventually(() => expect(spokenValueOf('Jog')).toBe('On'));
+
+    await phone.goToBackground();
+
+    await expectOnThenOff(device);
+});
+
 test('a set button stays lit until the PLC clears it', async () => {
     const { device, passUntil } = await openButton('set');
     await tap('Jog');
@@ -127,6 +137,6 @@ test('a release that cannot be delivered shows a banner until it lands', async (
     expect(await screen.findByText('Not released yet: Jog')).toBeOnTheScreen();
     await runner.device.start();
 
-    await runner.passUntil(() => expect(screen.queryAllByText('Not released yet: Jog')).toHaveLength(0));
+    await runner.passUntil(() => expect(screen.queryByText('Not released yet: Jog')).not.toBeOnTheScreen());
     expect(runner.device.get(COIL)).toBe(false);
 });

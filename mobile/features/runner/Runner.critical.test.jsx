@@ -1,5 +1,11 @@
 import { tap } from '@lineside/test/support/app/gestures.js';
-import { openRunner, slideKnob, spokenValueOf, typeNumber } from '@lineside/test/support/app/openRunner.js';
+import {
+    fingerOnKnob,
+    openRunner,
+    slideKnob,
+    spokenValueOf,
+    typeNumber,
+} from '@lineside/test/support/app/openRunner.js';
 import { eventually } from '@lineside/test/support/eventually.js';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -38,6 +44,16 @@ test('a slide past three quarters sends the command', async () => {
     await slideKnob(0.8);
 
     await eventually(() => expect(device.get('00001')).toBe(true));
+});
+
+test('a second finger that lifts at the far end is no slide', async () => {
+    await askToOpenValve();
+    await fingerOnKnob();
+
+    const otherFinger = { nativeEvent: { identifier: 1, pageX: 400 } };
+    await fireEventAsync(screen.getByTestId('slide-knob'), 'responderRelease', otherFinger);
+
+    expect(screen.getByText('Slide to confirm')).toBeOnTheScreen();
 });
 
 test('a slide that stops short sends nothing, and the question stays', async () => {

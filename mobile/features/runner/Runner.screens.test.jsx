@@ -28,10 +28,10 @@ async function openOn(layout) {
     return runner;
 }
 
-test('the top bar names the project and its start screen', async () => {
+test('the top bar names the machine, since two can share a project, and the start screen', async () => {
     await openRunner({ ...PLANT, startScreenId: 'Meters' });
 
-    expect(screen.getByText('Pump skid')).toBeOnTheScreen();
+    expect(screen.getByText('Skid')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Meters' })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
-import { tap } from '@lineside/test/support/app/gestures.js';
+import { inOpenSheet, tap } from '@lineside/test/support/app/gestures.js';
+import { storedPin } from '@lineside/test/support/app/lockedPanel.js';
 import { expectStatus, openRunner, spokenValueOf, touch, typeNumber } from '@lineside/test/support/app/openRunner.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 
 jest.mock('expo-haptics', () => ({
@@ -25,7 +26,23 @@ const SKID = {
 
 const findPump = (state) => screen.findByRole('switch', { name: 'Pump', busy: false, ...state });
 const touchAt = (pageX, pageY) => ({ nativeEvent: { pageX, pageY } });
-const landAt = (x, y) => screen.getByTestId('runner').props.onStartShouldSetResponderCapture(touchAt(x, y));
+
+/** A touch passes every view above its target first. */
+function landOn(target, x, y) {
+    for (let view = target; view; view = view.parent) {
+        if (typeof view.type === 'string') {
+            view.props.onStartShouldSetResponderCapture?.(touchAt(x, y));
+        }
+    }
+}
+
+/** Taps the switch of a device that has stopped answering. */
+async function switchUnanswered(options) {
+    const runner = await openRunner({ ...SKID, ...options });
+    runner.device.setSilent(true);
+    await tap('Pump', 'switch');
+    return runner;
+}
 
 async function enterSpeed(text) {
     await tap('Speed');
@@ -84,14 +101,41 @@ describe('a switch', () => {
         expect(device.get('00001')).toBe(false);
     });
 
-    test('ignores the second half of a double tap that began on something else', async () => {
+    test('ignores the second half of a double tap that opened the Runner', async () => {
         await openRunner(SKID);
-        landAt(100, 100);
+        await tap('Back');
+        landOn(await screen.findByText('Skid'), 100, 100);
+        await tap('Skid');
 
-        landAt(104, 98);
+        landOn(await findPump(), 104, 98);
         await tap('Pump', 'switch');
 
         expect(spokenValueOf('Pump')).toBe('Off');
+    });
+
+    test.each([
+        ['ignores a tap that lands just as a banner moves it', 200, 0],
+        ['takes a tap that lands well after a banner moved it', 500, 1],
+    ])('%s', async (_name, afterMs, commands) => {
+        const { pass } = await openRunner(SKID);
+        await fireEventAsync(screen.getByTestId('link-banners'), 'layout', { nativeEvent: { layout: { height: 52 } } });
+        await pass(afterMs);
+
+        landOn(await findPump(), 100, 100);
+        await tap('Pump', 'switch');
+
+        expect(impactAsync).toHaveBeenCalledTimes(commands);
+    });
+
+    test('ignores the lift of something that had been resting on it', async () => {
+        await openRunner(SKID);
+        const pump = await findPump();
+        const touchAfter = (timestamp) => ({ nativeEvent: { pageX: 100, pageY: 100, timestamp } });
+
+        await fireEventAsync(pump, 'pressIn', touchAfter(0));
+        await fireEventAsync.press(pump, touchAfter(20000));
+
+        expect(impactAsync).not.toHaveBeenCalled();
     });
 
     test('ignores a swipe across it', async () => {
@@ -116,6 +160,17 @@ describe('a switch', () => {
         await passUntil(() => expectStatus('Online'));
 
         expect(device.writes).toEqual([]);
+    });
+
+    test('does not take the second half of a double tap as the answer to its question', async () => {
+        await openRunner(SKID);
+        landOn(screen.getByLabelText('Mode'), 100, 600);
+        await touch('Mode');
+
+        landOn(screen.getByText('Switch on'), 100, 600);
+        await tap('Switch on');
+
+        expect(impactAsync).not.toHaveBeenCalled();
     });
 
     test('asks which way to go when it is neither on nor off', async () => {
@@ -186,15 +241,44 @@ describe('a numeric input', () => {
     });
 });
 
-test('a failure closes the sheet that would cover its message', async () => {
-    const { device, pass } = await openRunner(SKID);
-    device.setSilent(true);
-    await tap('Pump', 'switch');
+test('a failure closes the sheet of the next command', async () => {
+    const { pass } = await switchUnanswered();
     await tap('Speed');
 
     await pass(2000);
 
     expect(screen.queryByText('Set value')).toBeNull();
+});
+
+test('a failure shows above a sheet that stays open', async () => {
+    const { pass } = await switchUnanswered({ secrets: (await storedPin()).secrets });
+    await tap('Unlock the panel');
+
+    await pass(2000);
+
+    expect(inOpenSheet().getByText('Write not confirmed')).toBeOnTheScreen();
+});
+
+test('a failure that came while the app was away is still shown on return', async () => {
+    const { phone, pass, passUntil } = await switchUnanswered();
+    await phone.goToBackground();
+    await passUntil(() => screen.getByText('Write not confirmed'));
+
+    await pass(60000);
+    await phone.resume();
+
+    expect(screen.getByText('Write not confirmed')).toBeOnTheScreen();
+});
+
+test('a failure’s toast fades before it uncovers the controls', async () => {
+    const { pass } = await switchUnanswered();
+    await pass(2000);
+
+    await pass(6000);
+    expect(screen.getByText('Write not confirmed')).not.toBeVisible();
+
+    await pass(500);
+    expect(screen.queryByText('Write not confirmed')).not.toBeOnTheScreen();
 });
 
 test('a command is felt when it leaves, and again when it is confirmed', async () => {

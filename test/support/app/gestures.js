@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 /** Waits for the control with this name to be enabled, and taps it. */
 export async function tap(name, role = 'button') {
@@ -18,4 +18,9 @@ export async function fillIn(textByLabel) {
     for (const [label, text] of Object.entries(textByLabel)) {
         await fireEventAsync.changeText(await screen.findByLabelText(label), String(text));
     }
+}
+
+/** Queries for the window of the open sheet or dialog, which covers all else. */
+export function inOpenSheet() {
+    return within(screen.UNSAFE_getByType('Modal'));
 }

@@ -17,11 +17,17 @@ afterEach(() => Promise.all(devices.splice(0).map((device) => device.stop())));
  * Launches the app into the Runner, online to a Modbus fake that holds `memory`. The rest describes the project.
  * The socket is real, and the clock stands still until the test moves it.
  */
-export async function openRunner({ memory = { 40001: 0 }, faults, settings, locale, ...project }) {
+export async function openRunner({ memory = { 40001: 0 }, faults, settings, secrets, locale, ...project }) {
     const clock = createManualClock();
     const device = await startModbusFake(memory, faults);
     devices.push(device);
-    const phone = await launchApp({ connections: [{ device, project }], settings, locale, platform: { clock } });
+    const phone = await launchApp({
+        connections: [{ device, project }],
+        settings,
+        secrets,
+        locale,
+        platform: { clock },
+    });
     const pass = (ms) => act(() => clock.advance(ms));
 
     /** Lets time pass in steps, with the socket getting a turn after each, until `check` stops throwing. */
@@ -33,7 +39,8 @@ export async function openRunner({ memory = { 40001: 0 }, faults, settings, loca
 
     await passUntil(() => {
         expect(screen.getByText('Online')).toBeOnTheScreen();
-        expect(screen.queryAllByText(/Not read yet|Nicht gelesen/)).toHaveLength(0);
+        // A count, since Jest takes seconds to print an element for each try that fails.
+        expect(screen.queryAllByText(/Not read yet|Nicht gelesen/).length).toBe(0);
     }, 0);
     return { phone, device, clock, pass, passUntil };
 }
@@ -66,7 +73,7 @@ export async function fingerOn(view) {
     let [pageX, pageY] = [100, 100];
     const send = (handler) =>
         act(async () => {
-            view.props[handler]({ nativeEvent: { pageX, pageY, locationX: 20, locationY: 20 } });
+            view.props[handler]({ nativeEvent: { identifier: 0, pageX, pageY, locationX: 20, locationY: 20 } });
         });
     await send('onResponderGrant');
     return {
@@ -80,11 +87,15 @@ export async function fingerOn(view) {
     };
 }
 
-/** Drags the confirming knob this share of its way, and lets go. */
-export async function slideKnob(share) {
+export async function fingerOnKnob() {
     const layout = { width: SLIDER_WIDTH };
     fireEvent(await screen.findByLabelText('Slide to confirm'), 'layout', { nativeEvent: { layout } });
-    const finger = await fingerOn(screen.getByTestId('slide-knob'));
+    return fingerOn(screen.getByTestId('slide-knob'));
+}
+
+/** Drags the confirming knob this share of its way, and lets go. */
+export async function slideKnob(share) {
+    const finger = await fingerOnKnob();
     await finger.moveBy(share * SLIDER_TRAVEL, 0);
     await finger.lift();
 }

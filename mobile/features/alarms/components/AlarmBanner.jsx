@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -11,11 +11,10 @@ import IconButton from '../../../components/IconButton';
 import { COLORS, SEVERITY_COLORS } from '../../../constants/colors';
 import { TOUCH_TARGET } from '../../../constants/layout';
 import useRuntime from '../../../hooks/useRuntime';
+import useTimeout from '../../../hooks/useTimeout';
+import useToast from '../../../hooks/useToast';
 import { FONTS } from '../../../utils/textPresets';
-import useConnection from '../../connections/hooks/useConnection';
-import useTimeout from '../hooks/useTimeout';
 import { detailPathOf } from '../utils/alarmLists';
-import { alarmText } from '../utils/alarmWords';
 import { SEVERITY_ICONS } from '../utils/severityIcons';
 
 const MARGIN_TOP = 2;
@@ -25,28 +24,22 @@ export const BANNER_BOTTOM = MARGIN_TOP + HEIGHT;
 const ENTER_MS = 200;
 // A tap this soon was aimed at what lay there before, and goes through to it.
 const TAKES_TAPS_AFTER_MS = 500;
-const SILENT_NEWS_SHOWN_MS = 10000;
-const ONE_LINE = { color: COLORS.onStatus, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const MAX_TEXT_SCALE = 1.3;
+const ONE_LINE = { color: COLORS.onStatus, numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
-/** The most urgent of the `news`. While the horn sounds it stays until a person answers it. */
-export default function AlarmBanner({ news, isSounding }) {
+/** The most urgent of the `news`, in the `words` of `useNewsWords`. */
+export default function AlarmBanner({ news, words, isSounding }) {
     const { t } = useTranslation('alarms');
     const router = useRouter();
     const { annunciator, kiosk } = useRuntime();
+    const showToast = useToast();
     const [takesTaps, setTakesTaps] = useState(false);
     const [event] = news;
-    const connectionName = useConnection(event.connectionId)?.name;
+    const { text, connectionName, others, spoken } = words;
     const Icon = SEVERITY_ICONS[event.severity];
-    const text = alarmText(event, t);
-    const others = news.length > 1 && t('andMore', { count: news.length - 1 });
-    const spoken = [t(`banner.${event.severity}`), text, connectionName, others].filter(Boolean).join('. ');
     const handleDismiss = () => annunciator.dismiss(news);
 
     useTimeout(() => setTakesTaps(true), TAKES_TAPS_AFTER_MS);
-    useTimeout(() => !isSounding && handleDismiss(), SILENT_NEWS_SHOWN_MS, spoken);
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(spoken);
-    }, [spoken]);
 
     /** Opens this connection's news. That of the others stays on the banner. */
     function handleOpen() {
@@ -55,6 +48,8 @@ export default function AlarmBanner({ news, isSounding }) {
         if (kiosk.allows(path)) {
             annunciator.dismiss(opened);
             router.navigate(path);
+        } else {
+            showToast({ title: t('kiosk:unlockToOpenAlarm') });
         }
     }
 
@@ -87,7 +82,13 @@ export default function AlarmBanner({ news, isSounding }) {
                 </View>
             </Pressable>
             {isSounding ? (
-                <Button label={t('banner.silence')} icon={VolumeX} style={styles.silence} onPress={handleDismiss} />
+                <Button
+                    label={t('banner.silence')}
+                    icon={VolumeX}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={styles.silence}
+                    onPress={handleDismiss}
+                />
             ) : (
                 <IconButton
                     icon={X}

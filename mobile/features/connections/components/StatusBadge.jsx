@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { COLORS, faded } from '../../../constants/colors';
+import { TOUCH_TARGET } from '../../../constants/layout';
 import { FONTS } from '../../../utils/textPresets';
 
 const LOOKS = {
@@ -15,11 +16,20 @@ const LOOKS = {
     error: { color: COLORS.error, icon: CircleAlert },
 };
 
-export default function StatusBadge({ state }) {
+/** A badge that `isCompact` is its icon alone, at the size of a round button. */
+export default function StatusBadge({ state, isCompact = false }) {
     const { t } = useTranslation('connections');
     const { color, icon: Icon } = LOOKS[state];
+    const tint = { backgroundColor: faded(color, 0.08), borderColor: faded(color, 0.27) };
+    if (isCompact) {
+        return (
+            <View style={[styles.compact, tint]}>
+                <Icon size={22} color={color} />
+            </View>
+        );
+    }
     return (
-        <View style={[styles.badge, { backgroundColor: faded(color, 0.08), borderColor: faded(color, 0.27) }]}>
+        <View style={[styles.badge, tint]}>
             <Icon size={15} color={color} />
             <AppText
                 preset="secondary"
@@ -43,6 +53,14 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
+    },
+    compact: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        borderRadius: 999,
+        borderWidth: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
     },
     label: { fontFamily: FONTS.medium },
 });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import useRuntime from '../../../hooks/useRuntime';
 import useToast from '../../../hooks/useToast';
 import { signInHref } from '../../account/utils/signInLinks';
+import { detailPathOf } from '../../alarms/utils/alarmLists';
 import useConnections from '../../connections/hooks/useConnections';
 import useTappedPush from '../hooks/useTappedPush';
 
 function pathOf({ alarmId, connectionId }) {
-    return alarmId ? `/alarm/${connectionId}/${encodeURIComponent(alarmId)}` : `/alarm-list/${connectionId}`;
+    return alarmId ? detailPathOf({ connectionId, id: alarmId }) : `/alarm-list/${connectionId}`;
 }
 
 /** Opens what a tapped push is about. Alarm Detail itself waits for an event that the phone has not seen. */
@@ -32,7 +33,7 @@ export default function PushOpener() {
         if (!connections.get(tapped.connectionId)) {
             turnAway(t('connectionGone'));
         } else if (!kiosk.allows(path)) {
-            turnAway(t('locked'));
+            turnAway(t('kiosk:unlockToOpenAlarm'));
         } else if (account.session || !kiosk.allows('/sign-in')) {
             router.navigate(path);
         } else {

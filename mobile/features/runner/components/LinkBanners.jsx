@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Unplug from 'lucide-react-native/icons/unplug';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import { COLORS, faded } from '../../../constants/colors';
 import useErrorText from '../../../hooks/useErrorText';
+import useRuntime from '../../../hooks/useRuntime';
 import { FONTS } from '../../../utils/textPresets';
 import useConnection from '../../connections/hooks/useConnection';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
@@ -32,6 +34,25 @@ function LostStrip({ retryAt, onPress }) {
     );
 }
 
+/** A banner that comes or goes moves every control below it, which the tap filter must know. */
+function BannerStack({ children }) {
+    const { taps } = useRuntime();
+    const lastHeight = useRef(0);
+
+    function handleLayout({ nativeEvent: { layout } }) {
+        if (layout.height !== lastHeight.current) {
+            lastHeight.current = layout.height;
+            taps.noteShift();
+        }
+    }
+
+    return (
+        <View testID="link-banners" onLayout={handleLayout}>
+            {children}
+        </View>
+    );
+}
+
 /** What is wrong with the link, for as long as it is. */
 export default function LinkBanners({ connectionId, onShowStatus }) {
     const { t } = useTranslation('runner');
@@ -42,7 +63,7 @@ export default function LinkBanners({ connectionId, onShowStatus }) {
     const errorAction = !reconnect.isRetrying && action;
     const isRemote = useConnection(connectionId)?.mode === 'remote';
     return (
-        <>
+        <BannerStack>
             {owedReleases.length > 0 && (
                 <Banner
                     tone="error"
@@ -72,7 +93,7 @@ export default function LinkBanners({ connectionId, onShowStatus }) {
             {readOnlyReason && readOnlyReason.code !== 'projectChanged' && (
                 <Banner icon={Lock} message={errorText(readOnlyReason)} style={styles.banner} />
             )}
-        </>
+        </BannerStack>
     );
 }
 

@@ -80,10 +80,10 @@ export default function ProjectRunner({ connection, link, onBack }) {
     }
 
     return (
-        <SafeAreaView testID="runner" style={styles.page} onStartShouldSetResponderCapture={operating.watchTouch}>
+        <SafeAreaView style={styles.page}>
             <TopBar
                 connectionId={connection.id}
-                projectName={project.name}
+                machineName={connection.name}
                 screenName={screen.name}
                 tabs={<ScreenTabs {...screenChoice} onListScreens={() => openSheet({ kind: 'screens' })} />}
                 isList={view.isList}

@@ -4,10 +4,12 @@ import List from 'lucide-react-native/icons/list';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { COLORS } from '../../../constants/colors';
 import { TOUCH_TARGET } from '../../../constants/layout';
+import useRuntime from '../../../hooks/useRuntime';
 import StatusBadge from '../../connections/components/StatusBadge';
 import useLinkStatus from '../../connections/hooks/useLinkStatus';
 import useIsLocked from '../../kiosk/hooks/useIsLocked';
@@ -20,9 +22,26 @@ export function topBarHeightAt(width) {
     return (width >= ONE_ROW_NEEDS_WIDTH ? 1 : 2) * (TOUCH_TARGET + GAP);
 }
 
+/** The compact one stands in for one that the alarm banner covers, which a screen reader can still reach. */
+function StatusButton({ connectionId, isCompact, onPress }) {
+    const { t } = useTranslation('runner');
+    const { state } = useLinkStatus(connectionId);
+    return (
+        <Pressable
+            role="button"
+            aria-hidden={isCompact}
+            aria-label={t('status.spoken', { state: t(`connections:status.${state}`) })}
+            style={({ pressed }) => [styles.status, pressed && styles.pressed]}
+            onPress={onPress}
+        >
+            <StatusBadge state={state} isCompact={isCompact} />
+        </Pressable>
+    );
+}
+
 export default function TopBar({
     connectionId,
-    projectName,
+    machineName,
     screenName,
     tabs,
     isList,
@@ -31,7 +50,7 @@ export default function TopBar({
     onBack,
 }) {
     const { t } = useTranslation('runner');
-    const { state } = useLinkStatus(connectionId);
+    const isUnderAlarmBanner = useStore(useRuntime().annunciator.store, ({ news }) => news.length > 0);
     const isLocked = useIsLocked();
     const isOneRow = useWindowDimensions().width >= ONE_ROW_NEEDS_WIDTH;
     const viewSwitch = (
@@ -51,7 +70,7 @@ export default function TopBar({
                 />
                 <View style={styles.names}>
                     <AppText preset="caption" color={COLORS.secondary} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                        {projectName}
+                        {machineName}
                     </AppText>
                     <AppText role="heading" preset="section" numberOfLines={1} maxFontSizeMultiplier={1.2}>
                         {screenName}
@@ -59,14 +78,7 @@ export default function TopBar({
                 </View>
                 {isOneRow && tabs}
                 <View style={[styles.row, isOneRow && styles.trailing]}>
-                    <Pressable
-                        role="button"
-                        aria-label={t('status.spoken', { state: t(`connections:status.${state}`) })}
-                        style={({ pressed }) => [styles.status, pressed && styles.pressed]}
-                        onPress={onShowStatus}
-                    >
-                        <StatusBadge state={state} />
-                    </Pressable>
+                    <StatusButton connectionId={connectionId} onPress={onShowStatus} />
                     {isOneRow && viewSwitch}
                     <AlarmBell connectionId={connectionId} />
                 </View>
@@ -74,7 +86,11 @@ export default function TopBar({
             {!isOneRow && (
                 <View style={styles.row}>
                     {tabs}
-                    {viewSwitch}
+                    {isUnderAlarmBanner ? (
+                        <StatusButton connectionId={connectionId} isCompact onPress={onShowStatus} />
+                    ) : (
+                        viewSwitch
+                    )}
                 </View>
             )}
         </View>

@@ -1,6 +1,6 @@
 import { ELEMENT_KINDS } from '@lineside/core/project/elementKinds.js';
 import { elementSchema } from '@lineside/core/project/schema.js';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { createInstance } from 'i18next';
 import { StyleSheet } from 'react-native';
@@ -130,3 +130,15 @@ describe('a bar gauge', () => {
         expectSpoken('81 %, above its limit');
     });
 });
+
+test.each(['switch', 'numericInput', 'pushButton'])(
+    'a greyed %s has a child that takes its taps on Android',
+    (kind) => {
+        const onTap = jest.fn();
+        draw({ kind }, { tagValue: { value: 1, quality: 'bad' }, onTap });
+
+        fireEvent.press(screen.getByTestId('disabled-cover'));
+
+        expect(onTap).toHaveBeenCalled();
+    },
+);

@@ -3,6 +3,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, faded } from '../../../constants/colors';
 import ButtonFace, { pillOf, PRESSED_BUTTON } from './ButtonFace';
+import DisabledCover from './DisabledCover';
 import { isOnAt } from './elementState';
 import { spokenProps } from './spokenProps';
 import { inkOf, surfaceOf } from './surfaces';
@@ -35,13 +36,16 @@ export default function PushButtonView({ view }) {
         style: [surfaceOf(view), pillOf(view), isOperable && !view.isPending && styles.ready, isLit && styles.lit],
     };
     const face = (
-        <ButtonFace
-            view={view}
-            icon={isHold ? Pointer : CircleDot}
-            caption={isLit ? t('state.on') : restingCaption}
-            color={inkOf(view, isOperable ? COLORS.text : COLORS.secondary)}
-            iconColor={isLit ? COLORS.running : restingIconColor}
-        />
+        <>
+            <ButtonFace
+                view={view}
+                icon={isHold ? Pointer : CircleDot}
+                caption={isLit ? t('state.on') : restingCaption}
+                color={inkOf(view, isOperable ? COLORS.text : COLORS.secondary)}
+                iconColor={isLit ? COLORS.running : restingIconColor}
+            />
+            {!isOperable && <DisabledCover />}
+        </>
     );
     if (isHold) {
         return (

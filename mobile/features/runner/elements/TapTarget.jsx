@@ -3,23 +3,25 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { distanceBetween, pointOf } from './touches';
 
 const MAX_TAP_TRAVEL = 20;
+const LONGEST_TAP_MS = 3000;
 
 /**
  * Takes a tap. A Pressable alone would also fire for a swipe that stays inside it, as when someone tries to scroll a
- * screen that has nothing to scroll.
+ * screen that has nothing to scroll, and whenever a resting palm or a drop of water at last leaves the glass.
  */
 export default function TapTarget({ style, pressedStyle = styles.pressed, onTap, ...viewProps }) {
     const landing = useRef(null);
 
     function handlePressIn(event) {
-        landing.current = pointOf(event);
+        landing.current = { point: pointOf(event), at: event.nativeEvent.timestamp };
     }
 
     function handlePress(event) {
-        const point = landing.current;
+        const landed = landing.current;
         landing.current = null;
-        const isSwipe = point !== null && distanceBetween(point, pointOf(event)) > MAX_TAP_TRAVEL;
-        if (!isSwipe) {
+        const isSwipe = landed !== null && distanceBetween(landed.point, pointOf(event)) > MAX_TAP_TRAVEL;
+        const wasResting = landed !== null && event.nativeEvent.timestamp - landed.at > LONGEST_TAP_MS;
+        if (!isSwipe && !wasResting) {
             onTap();
         }
     }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import DisabledCover from './DisabledCover';
 import InlineHead from './InlineHead';
 import { spokenProps } from './spokenProps';
 import StackedHead from './StackedHead';
@@ -29,6 +30,7 @@ export default function Tile({ view, value, accessory, footerHeight = 0, childre
         >
             <Head view={view} card={card} height={headHeight} value={value ?? NO_VALUE} accessory={accessory} />
             {children}
+            {view.isControl && !view.isOperable && <DisabledCover />}
         </TapTarget>
     );
 }

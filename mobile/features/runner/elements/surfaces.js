@@ -14,7 +14,7 @@ export function inkOf({ quality }, color = COLORS.text) {
 const hollow = { backgroundColor: 'transparent', borderStyle: 'dashed', borderColor: faded(COLORS.text, 0.22) };
 
 const styles = StyleSheet.create({
-    surface: { borderWidth: 1, borderColor: COLORS.border, overflow: 'hidden', userSelect: 'none' },
+    surface: { borderWidth: 1, borderColor: COLORS.border, overflow: 'hidden' },
     good: { backgroundColor: COLORS.card },
     stale: hollow,
     unread: hollow,

@@ -3,11 +3,9 @@ import { ELEMENT_KINDS } from '@lineside/core/project/elementKinds.js';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useServices from '../../../hooks/useServices';
+import useRuntime from '../../../hooks/useRuntime';
 import useToast from '../../../hooks/useToast';
 import { isOnAt } from '../elements/elementState';
-import { pointOf } from '../elements/touches';
-import { createTapFilter } from '../utils/createTapFilter';
 import { refusalOf } from '../utils/refusalOf';
 import useCommands from './useCommands';
 
@@ -15,13 +13,12 @@ import useCommands from './useCommands';
  * The way from a touch to a command, by the questions in between.
  *
  * `sheet` is the one sheet that is open, as `{ kind, element, value }`, or null. It closes when the Runner is left,
- * and when a command fails, since it would cover the news.
+ * and when a command fails, so that the next is not given on the strength of it.
  */
 export default function useOperating({ link, index, onOpenScreen }) {
     const { t } = useTranslation('runner');
-    const { clock } = useServices().platform;
+    const { taps } = useRuntime();
     const showToast = useToast();
-    const [taps] = useState(() => createTapFilter(clock));
     const [sheet, setSheet] = useState(null);
     const closeSheet = useCallback(() => setSheet(null), []);
     const { pending, send, reportFailure } = useCommands({ link, index, onFailure: closeSheet });
@@ -39,9 +36,18 @@ export default function useOperating({ link, index, onOpenScreen }) {
     );
 
     const request = useCallback(
-        (element, value) =>
-            element.critical ? setSheet({ kind: 'confirm', element, value }) : sendNow(element, value),
-        [sendNow],
+        (element, value) => {
+            // The first half of a double tap may have opened the sheet that this comes from.
+            if (taps.isSecondTouch()) {
+                return;
+            }
+            if (element.critical) {
+                setSheet({ kind: 'confirm', element, value });
+            } else {
+                sendNow(element, value);
+            }
+        },
+        [sendNow, taps],
     );
 
     const operate = useCallback(
@@ -70,7 +76,7 @@ export default function useOperating({ link, index, onOpenScreen }) {
     /** `shown` is the tag value that the operator was looking at, which is what a tap on a switch answers. */
     const tap = useCallback(
         (element, shown) => {
-            if (taps.isSecondTouch()) {
+            if (taps.isSecondTouch() || taps.isMisaimed()) {
                 return;
             }
             if (element.kind === 'navigationButton') {
@@ -86,17 +92,13 @@ export default function useOperating({ link, index, onOpenScreen }) {
 
     const hold = useCallback(
         (element) => {
-            send(element);
+            if (!taps.isMisaimed()) {
+                send(element);
+            }
             return () => link.release(element.id);
         },
-        [link, send],
+        [link, send, taps],
     );
 
-    /** Sees every touch on its way to its target, and takes none. */
-    function watchTouch(event) {
-        taps.noteTouch(pointOf(event));
-        return false;
-    }
-
-    return { sheet, openSheet: setSheet, closeSheet, pending, tap, hold, request, sendNow, watchTouch };
+    return { sheet, openSheet: setSheet, closeSheet, pending, tap, hold, request, sendNow };
 }
