@@ -36,6 +36,8 @@ export class DirectConnection extends EventEmitter {
 
     /** Opens a new socket at once. Values are stale until they are read. */
     async start() {
+        // The plant reads its store first, and "offline" would ask a person to reconnect meanwhile.
+        this.#updateStatus({ state: 'connecting', error: null, retryAt: null });
         try {
             await this.#plant.start();
         } catch {

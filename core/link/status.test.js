@@ -12,6 +12,15 @@ async function startUnreachable(connectError = wireError('connectFailed')) {
     return panel;
 }
 
+test('a link is connecting from its start, while its store is still being read', async () => {
+    const { connection } = createPanel(parts());
+
+    const starting = connection.start();
+
+    expect(connection.status.state).toBe('connecting');
+    await starting;
+});
+
 test('a link is not online until a read is answered', async () => {
     const { connection, plc, clock } = createPanel(parts());
     plc.isSilent = true;

@@ -41,7 +41,7 @@ test('from a fresh install, an integrator gets to a switch that changes the mach
     await button(page, 'Install').click();
 
     const control = page.getByRole('switch', { name: SWITCH.label });
-    await expect(control).toBeEnabled();
+    await expect(control).toHaveAttribute('aria-valuetext', wasOn ? 'On' : 'Off');
     await control.click();
 
     await expect(control).toBeChecked({ checked: !wasOn });
