@@ -60,4 +60,7 @@ NativeModules.TcpSockets = {
     removeListeners: () => null,
 };
 
-NativeModules.QuickBase64 = { base64FromArrayBuffer: (buffer) => Buffer.from(buffer).toString('base64') };
+NativeModules.QuickBase64 = {
+    base64FromArrayBuffer: (buffer) => Buffer.from(buffer).toString('base64'),
+    base64ToArrayBuffer: (text) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,
+};

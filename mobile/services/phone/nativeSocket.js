@@ -1,4 +1,4 @@
-import { fromByteArray } from 'react-native-quick-base64';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import TcpSocket from 'react-native-tcp-socket';
 
 // Android ignores a destroy that comes before its connect thread has started, and the library takes no second one.
@@ -56,21 +56,21 @@ export function openNativeSocket({ isTls, ...options }, { onOpen, onData, onClos
         }
     }
 
-    function handleData(buffer) {
+    function handleData(base64) {
         if (state === 'open') {
-            onData(new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength));
+            onData(toByteArray(base64));
         }
     }
 
     socket.on(isTls ? 'secureConnect' : 'connect', handleConnect);
-    socket.on('data', handleData);
+    // Bytes cross to the system as base64. Left to the library, that is done in JavaScript and takes milliseconds a poll.
+    socket.setEncoding('base64').on('data', handleData);
     // Any one of these may come without the others.
     socket.on('error', handleEnd).on('end', handleEnd).on('close', handleEnd);
 
     return {
         write(bytes) {
             if (state === 'open') {
-                // Given bytes, the library would make its base64 in JavaScript, which takes milliseconds a poll.
                 lastWrite = new Promise((resolve) => socket.write(fromByteArray(bytes), 'base64', resolve));
             }
         },
