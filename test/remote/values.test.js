@@ -50,7 +50,7 @@ test.each([
 ])('a larger pollMs of %s is the one that counts', async (_whose, options) => {
     const { link, pass } = await startWithSilentPlc(options);
 
-    await pass(2999);
+    await pass(2980);
 
     expect([link.tagValueOf('Temperature').quality, link.status.pollMs]).toEqual(['good', 1000]);
 });

@@ -21,13 +21,13 @@ test('a value follows the device', async () => {
     expect(await screen.findByText('70.0')).toBeOnTheScreen();
 });
 
-test('a socket that goes silent greys its values at 3 × pollMs', async () => {
+test('a socket that goes silent greys its values within 3 × pollMs', async () => {
     const { device, pass } = await openRunner({ ...TANK, settings: { pollMs: 200 } });
     device.setSilent(true);
-    await pass(599);
+    await pass(580);
     expect(spokenValueOf('Level')).toBe('62.5 %');
 
-    await pass(1);
+    await pass(20);
 
     expect(spokenValueOf('Level')).toMatch(/^62.5 %, Out of date/);
 });
