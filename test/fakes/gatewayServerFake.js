@@ -24,9 +24,9 @@ export async function startGatewayServerFake() {
     const serverTime = () => Date.now() + clockAheadMs;
     const send = (socket, message) => socket.send(JSON.stringify({ ...message, serverTime: serverTime() }));
 
-    function answer(socket, { type, notices, isStorageFailing }) {
+    function answer(socket, { type, notices, ...health }) {
         if (type === 'heartbeat') {
-            fake.heartbeats.push({ isStorageFailing });
+            fake.heartbeats.push(health);
             send(socket, { type });
             return;
         }

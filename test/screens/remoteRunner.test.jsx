@@ -105,3 +105,12 @@ test('after a restart the phone has its copy of the alarms, and asks only for wh
     expect(await screen.findAllByText(TOO_WARM.text)).not.toEqual([]);
     await eventually(() => expect(gateway.messagesOf('alarm')).toMatchObject([{ cursor: { change: 1 } }]));
 });
+
+test('the Alarm List of a gateway that runs no project says that nothing is watched', async () => {
+    const site = await startRemoteSite({ project: null, devices: [] });
+
+    await site.launch({ path: '/alarm-list/bottling' });
+
+    expect(await screen.findByText(/the gateway runs no project/)).toBeOnTheScreen();
+    expect(screen.getByText('Alarm state unknown')).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ const FIRST = '1 critical alarm';
 const REPEAT = 'Not yet acknowledged. 1 critical alarm';
 const UNREACHABLE = expect.stringContaining('Gateway unreachable');
 const STORAGE_FAILING = expect.stringContaining('cannot save its alarms');
+const PROJECT_FAILING = expect.stringContaining('cannot load its project');
 const BACK = expect.stringContaining('The gateway is back');
 
 const world = shareServer();
@@ -78,6 +79,39 @@ test('the page of a gateway that cannot store its alarms says so', async () => {
     await gateway.beat();
 
     expect((await operator.browser.open(plant.path)).text).toContain('cannot save its alarms');
+});
+
+test('a gateway that cannot load its project is pushed once, and so is its recovery', async () => {
+    const { gateway, inbox, toGetNothingBut } = await world.openWatchedPlant();
+
+    gateway.isProjectFailing = true;
+    await gateway.beat();
+    await inbox.toHold(PROJECT_FAILING);
+    await toGetNothingBut(PROJECT_FAILING);
+    gateway.isProjectFailing = false;
+    await gateway.beat();
+
+    await inbox.toHold(PROJECT_FAILING, '1 warning', BACK);
+});
+
+test('the page of a gateway that cannot load its project says so', async () => {
+    const { plant, gateway, operator } = await world.openPlant();
+
+    gateway.isProjectFailing = true;
+    await gateway.beat();
+
+    expect((await operator.browser.open(plant.path)).text).toContain('cannot load its project');
+});
+
+test('a gateway that returns without its project is pushed as that, and not as back', async () => {
+    const { gateway, inbox } = await world.openWatchedPlant();
+    await world.server.skip(MINUTE_MS);
+    await inbox.toHold(UNREACHABLE);
+
+    gateway.isProjectFailing = true;
+    await gateway.connect();
+
+    await inbox.toHold(UNREACHABLE, PROJECT_FAILING);
 });
 
 test('a gateway that is silent for a minute is pushed once, and so is its return', async () => {

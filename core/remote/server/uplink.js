@@ -26,8 +26,13 @@ const noticeSchema = z.object({
 });
 
 export const messageToServerSchema = z.discriminatedUnion('type', [
-    // A gateway announces only the alarms that it has stored, so with a full disk it sends no notices.
-    z.object({ type: z.literal('heartbeat'), isStorageFailing: z.boolean().default(false) }),
+    z.object({
+        type: z.literal('heartbeat'),
+        // A gateway announces only the alarms that it has stored, so with a full disk it sends no notices.
+        isStorageFailing: z.boolean().default(false),
+        // Its stored project does not load, so it watches no alarms.
+        isProjectFailing: z.boolean().default(false),
+    }),
     z.object({ type: z.literal('notices'), notices: z.array(noticeSchema).min(1).max(MAX_NOTICES_PER_MESSAGE) }),
 ]);
 

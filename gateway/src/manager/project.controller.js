@@ -69,6 +69,7 @@ export class ProjectController {
     }
 
     #page({ problems = [], isJustInstalled = false }) {
-        return renderPage('project', { running: this.#plants.running, problems, isJustInstalled, pathText });
+        const { running, loadProblem } = this.#plants;
+        return renderPage('project', { running, loadProblem, problems, isJustInstalled, pathText });
     }
 }

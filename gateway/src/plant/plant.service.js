@@ -32,6 +32,8 @@ export class PlantService extends EventEmitter {
 
     /** `{ project, text, installedAt, plant, feed, rules }`, or null until a project is installed. */
     running = null;
+    /** Why the stored project does not load, as a sentence, or null. */
+    loadProblem = null;
     isRemoteControlOn = false;
     isStorageFailing = false;
 
@@ -53,6 +55,10 @@ export class PlantService extends EventEmitter {
         return this.running?.project ?? null;
     }
 
+    get isProjectFailing() {
+        return this.loadProblem !== null;
+    }
+
     get owedReleases() {
         return this.running?.plant.owedReleases ?? [];
     }
@@ -72,7 +78,8 @@ export class PlantService extends EventEmitter {
         if (project) {
             await this.#run(project, file);
         } else {
-            this.#logger.error(`The project cannot run. Install it again. ${describeProblem(problems[0])}`);
+            this.loadProblem = describeProblem(problems[0]);
+            this.#logger.error(`The project cannot run. Install it again. ${this.loadProblem}`);
         }
     }
 
@@ -144,6 +151,7 @@ export class PlantService extends EventEmitter {
         await this.running?.plant.stop();
         const feed = new ValueFeed(plant, this.#platform.clock);
         this.running = { ...file, project, plant, feed, rules: new WriteRules(project) };
+        this.loadProblem = null;
         this.isStorageFailing = false;
         this.emit('project');
         await plant.start();

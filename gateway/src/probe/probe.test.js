@@ -81,6 +81,17 @@ test('a device that is off spoils only its own tags', async () => {
     ]);
 });
 
+test('a write to a dead unit spoils no other unit’s tags', async () => {
+    const bridge = await startModbusFake({ 40001: 7 }, { unitIds: [1, 2], deadUnitIds: [2], deadUnitException: 0x0b });
+    const tags = [1, 2].map((unitId) => ({ name: `Unit ${unitId}`, address: '40001', writable: true, unitId }));
+
+    const report = await newProbe({ device: { port: bridge.port }, tags }).run({ cycles: 1, assignment: 'Unit 2=1' });
+    await bridge.stop();
+
+    expect(report.write).toMatchObject({ outcome: 'refused', error: { code: 'modbusUnitUnreachable' } });
+    expect(report.tags).toMatchObject([{ value: 7 }, { quality: 'bad' }]);
+});
+
 test('values that were read before a device failed are not reported as good', async () => {
     const running = newProbe({ tags: TAGS.slice(0, 1) }).run({ cycles: Infinity });
     await eventually(() => expect(fake.requests.length).toBeGreaterThan(1));

@@ -11,15 +11,15 @@ import { dialServer } from './dial-server.js';
 export class UplinkSocket {
     #clock;
     #socket;
-    #isStorageFailing;
+    #getHealth;
     #onMessage;
     #heardAt;
     #timer = null;
     #hasEnded = false;
 
-    constructor({ serverUrl, token, clock, isStorageFailing, onMessage, onClose }) {
+    constructor({ serverUrl, token, clock, getHealth, onMessage, onClose }) {
         this.#clock = clock;
-        this.#isStorageFailing = isStorageFailing;
+        this.#getHealth = getHealth;
         this.#onMessage = onMessage;
         this.#heardAt = clock.now();
         this.#socket = dialServer({ serverUrl, path: UPLINK_PATH, token });
@@ -63,7 +63,7 @@ export class UplinkSocket {
         if (this.#clock.now() - this.#heardAt >= UPLINK_SILENCE_MS) {
             this.drop();
         } else {
-            this.send({ type: 'heartbeat', isStorageFailing: this.#isStorageFailing() });
+            this.send({ type: 'heartbeat', ...this.#getHealth() });
             this.#timer = this.#clock.setTimeout(() => this.#beat(), HEARTBEAT_MS);
         }
     }

@@ -74,7 +74,10 @@ export class UplinkService {
             serverUrl,
             token,
             clock: this.#clock,
-            isStorageFailing: () => this.#plants.isStorageFailing,
+            getHealth: () => ({
+                isStorageFailing: this.#plants.isStorageFailing,
+                isProjectFailing: this.#plants.isProjectFailing,
+            }),
             onMessage: (message) => this.#orReconnect(() => this.#handlers[message.type](message)),
             onClose: (closeCode) => this.#handleClose(closeCode),
         });

@@ -18,6 +18,7 @@ export const Gateway = new EntitySchema({
         trialEndsAt: optional(TIME),
         pushesAlarmTexts: FLAG,
         // Set while its members have been told that its alarms cannot reach them.
+        reportedFault: optional(TEXT),
         unreachableSince: optional(TIME),
     },
 });

@@ -116,10 +116,11 @@ export class DeliveryService {
                 return summary && { ...push, ...summary };
             }
             case 'unreachable':
+            case 'projectFailing':
             case 'storageFailing':
-                return gateway.unreachableSince ? push : null;
+                return gateway.reportedFault === push.kind ? push : null;
             case 'back':
-                return gateway.unreachableSince ? null : push;
+                return gateway.reportedFault ? null : push;
             default:
                 return push;
         }

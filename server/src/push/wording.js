@@ -6,6 +6,8 @@ const WORDING = {
         oneOfMany: ', including: ',
         repeat: 'Not yet acknowledged. ',
         unreachable: 'Gateway unreachable. Its alarms cannot reach you until it is back.',
+        projectFailing:
+            'The gateway cannot load its project, so it watches no alarms. Install the project again on its Manager page.',
         storageFailing: 'The gateway cannot save its alarms, so they cannot reach you. Check the disk of its PC.',
         back: 'The gateway is back. Its alarms reach you again.',
         test: 'Test notification. Notifications reach this phone.',
@@ -16,6 +18,8 @@ const WORDING = {
         oneOfMany: ', darunter: ',
         repeat: 'Noch nicht quittiert. ',
         unreachable: 'Gateway nicht erreichbar. Seine Alarme erreichen Sie erst, wenn es wieder verbunden ist.',
+        projectFailing:
+            'Das Gateway kann sein Projekt nicht laden und überwacht daher keine Alarme. Installieren Sie das Projekt auf seiner Manager-Seite erneut.',
         storageFailing:
             'Das Gateway kann seine Alarme nicht speichern, daher erreichen sie Sie nicht. Prüfen Sie die Festplatte seines PCs.',
         back: 'Das Gateway ist wieder bereit. Seine Alarme erreichen Sie wieder.',

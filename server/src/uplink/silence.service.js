@@ -2,22 +2,29 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { EntityManager, IsNull, Not } from 'typeorm';
 import { CLOCK } from '../common/providers.js';
 import { RoundsService } from '../common/rounds.service.js';
-import { dateAgo, dateNow, MINUTE_MS } from '../common/time.js';
+import { dateAgo, MINUTE_MS } from '../common/time.js';
 import { Gateway } from '../gateways/gateways.entities.js';
 import { PushQueueService } from '../push/push-queue.service.js';
 
 const UNREACHABLE_AFTER_MS = MINUTE_MS;
 const CHECK_EVERY_MS = 1000;
 
+function faultIn({ isProjectFailing, isStorageFailing }) {
+    if (isProjectFailing) {
+        return 'projectFailing';
+    }
+    return isStorageFailing ? 'storageFailing' : null;
+}
+
 /**
- * Pushes once when a gateway falls silent or cannot store its alarms, and once when it is back: neither may look like
- * a quiet night.
+ * Pushes once for each fault that keeps a gateway's alarms from its members, and once when it is back: none may look
+ * like a quiet night. A fault is `unreachable`, `projectFailing` or `storageFailing`, which is also its push's kind.
  */
 @Injectable()
 @Dependencies(EntityManager, CLOCK, RoundsService, PushQueueService)
 export class SilenceService {
     #silentSince = new Map();
-    #isStorageFailing = new Map();
+    #faults = new Map();
 
     constructor(db, clock, rounds, queue) {
         this.db = db;
@@ -34,18 +41,18 @@ export class SilenceService {
         this.#silentSince.set(gatewayId, this.clock.now());
     }
 
-    noteStorage(gatewayId, isFailing) {
-        this.#isStorageFailing.set(gatewayId, isFailing);
+    noteHeartbeat(gatewayId, heartbeat) {
+        this.#faults.set(gatewayId, faultIn(heartbeat));
     }
 
-    /** As its last heartbeat said. Undefined if none has come since the server started or the gateway fell silent. */
-    isStorageFailing(gatewayId) {
-        return this.#isStorageFailing.get(gatewayId);
+    /** Null if it has none. After a restart of the server, the reported one stands until more is known. */
+    faultOf({ id, reportedFault }) {
+        return this.#faults.has(id) ? this.#faults.get(id) : reportedFault;
     }
 
     async #checkAll() {
         try {
-            const enrolled = { select: { id: true, unreachableSince: true }, where: { tokenHash: Not(IsNull()) } };
+            const enrolled = { select: { id: true, reportedFault: true }, where: { tokenHash: Not(IsNull()) } };
             for (const gateway of await this.db.find(Gateway, enrolled)) {
                 await this.#check(gateway);
             }
@@ -56,26 +63,25 @@ export class SilenceService {
         }
     }
 
-    async #check({ id, unreachableSince }) {
+    async #check(gateway) {
+        const { id, reportedFault } = gateway;
         if (!this.#silentSince.has(id)) {
             this.#silentSince.set(id, this.clock.now());
         }
-        if (unreachableSince) {
-            if (this.isStorageFailing(id) === false) {
-                await this.#report(id, 'back', null);
-            }
-        } else if (this.clock.now() - this.#silentSince.get(id) >= UNREACHABLE_AFTER_MS) {
-            this.#isStorageFailing.delete(id);
-            await this.#report(id, 'unreachable', dateAgo(this.clock, UNREACHABLE_AFTER_MS));
-        } else if (this.isStorageFailing(id)) {
-            await this.#report(id, 'storageFailing', dateNow(this.clock));
+        if (this.clock.now() - this.#silentSince.get(id) >= UNREACHABLE_AFTER_MS) {
+            this.#faults.set(id, 'unreachable');
+        }
+        const fault = this.faultOf(gateway);
+        if (fault !== reportedFault) {
+            await this.#report(id, fault);
         }
     }
 
-    #report(id, kind, unreachableSince) {
+    #report(id, fault) {
+        const unreachableSince = fault === 'unreachable' ? dateAgo(this.clock, UNREACHABLE_AFTER_MS) : null;
         return this.db.transaction(async (transaction) => {
-            await transaction.update(Gateway, { id }, { unreachableSince });
-            await this.queue.addForGateway(id, { kind }, transaction);
+            await transaction.update(Gateway, { id }, { reportedFault: fault, unreachableSince });
+            await this.queue.addForGateway(id, { kind: fault ?? 'back' }, transaction);
         });
     }
 }

@@ -57,7 +57,7 @@ export class UplinksService {
         return {
             ...gateway,
             isOnline: this.isOnline(gateway.id),
-            isStorageFailing: this.silence.isStorageFailing(gateway.id),
+            fault: this.silence.faultOf(gateway),
             licence: this.licences.of(gateway),
         };
     }
@@ -104,7 +104,7 @@ export class UplinksService {
 
     async #answer(gatewayId, message) {
         if (message.type === 'heartbeat') {
-            this.silence.noteStorage(gatewayId, message.isStorageFailing);
+            this.silence.noteHeartbeat(gatewayId, message);
             return { type: 'heartbeat', serverTime: this.clock.wallNow() };
         }
         await this.notices.store(gatewayId, message.notices);

@@ -39,6 +39,7 @@ export class StandInGateway {
     received = [];
     dialsTunnels = true;
     isStorageFailing = false;
+    isProjectFailing = false;
     serveTunnel = (stream) => stream.pipe(stream);
 
     static async enrol(serverUrl, code, earlierKey) {
@@ -109,7 +110,8 @@ export class StandInGateway {
     }
 
     #sendHeartbeat() {
-        this.send({ type: 'heartbeat', isStorageFailing: this.isStorageFailing });
+        const { isStorageFailing, isProjectFailing } = this;
+        this.send({ type: 'heartbeat', isStorageFailing, isProjectFailing });
     }
 
     #receive(message) {

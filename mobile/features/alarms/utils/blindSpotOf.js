@@ -1,11 +1,15 @@
 /**
  * Why a link may be missing alarms right now, as `{ reason, names }`, or null if it sees them all. `unreadableTags`
- * names its alarm tags that have no value. Only a link through a gateway has `devices` and `hasCaughtUp`.
+ * names its alarm tags that have no value. Only a link through a gateway has `gatewayProject`, `devices` and
+ * `hasCaughtUp`.
  */
-export function blindSpotOf({ state, storageError, hasCaughtUp = true, devices = [] }, unreadableTags) {
+export function blindSpotOf({ state, storageError, gatewayProject, hasCaughtUp = true, devices = [] }, unreadableTags) {
     const devicesDown = devices.filter((device) => device.state !== 'online');
     if (state !== 'online') {
         return { reason: 'linkDown' };
+    }
+    if (gatewayProject === null) {
+        return { reason: 'noProject' };
     }
     if (storageError) {
         return { reason: 'notSaving' };

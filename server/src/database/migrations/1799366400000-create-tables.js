@@ -55,6 +55,7 @@ export class CreateTables1799366400000 {
                 "proEndsAt" TIMESTAMP WITH TIME ZONE,
                 "trialEndsAt" TIMESTAMP WITH TIME ZONE,
                 "pushesAlarmTexts" boolean NOT NULL DEFAULT false,
+                "reportedFault" text,
                 "unreachableSince" TIMESTAMP WITH TIME ZONE,
                 CONSTRAINT "UQ_1ffd61af6a33790f7515b210a0b" UNIQUE ("relayId"),
                 CONSTRAINT "UQ_b83be9dd2607bd4bcb801b77df1" UNIQUE ("enrolmentCodeHash"),
