@@ -1,10 +1,17 @@
 import { DAY_MS } from '@lineside/server/src/common/time.js';
+import { StandInGateway } from '../support/server/StandInGateway.js';
 import { enter, shareServer } from './world.js';
 
 const world = shareServer();
 
 function toBeTold(gateway, facts) {
     return world.server.eventually(() => expect(gateway.state).toMatchObject(facts));
+}
+
+/** Deletes the plant, and adds one that is not enrolled yet. */
+async function replacePlant(plant) {
+    await world.owner.browser.post(`${plant.path}/delete`);
+    return world.owner.addGateway('Bottling');
 }
 
 test('without Pro the relay answers "Relay needs Pro licence"', async () => {
@@ -60,6 +67,43 @@ test('a gateway has one trial', async () => {
     const page = await world.owner.browser.post(`${plant.path}/trial`);
 
     expect(page.text).toMatch(/has had its trial.*Free, without the relay/);
+});
+
+test('a gateway that is deleted and enrolled again gets no second trial', async () => {
+    const { plant, gateway } = await world.openPlant();
+    await world.owner.startTrial(plant);
+    await world.skipDate(30 * DAY_MS);
+    const next = await replacePlant(plant);
+    await StandInGateway.enrol(world.server.url, next.code, gateway.key);
+
+    const page = await world.owner.browser.post(`${next.path}/trial`);
+
+    expect(page.text).toMatch(/has had its trial.*Free, without the relay/);
+});
+
+test('starting each trial before enrolling gives a key no second one', async () => {
+    const plant = await world.owner.addGateway('Bottling');
+    await world.owner.startTrial(plant);
+    const { key } = await StandInGateway.enrol(world.server.url, plant.code);
+    await world.skipDate(30 * DAY_MS);
+    const next = await replacePlant(plant);
+    await world.owner.startTrial(next);
+
+    await StandInGateway.enrol(world.server.url, next.code, key);
+
+    expect((await world.owner.browser.open(next.path)).text).toContain('Free, without the relay');
+});
+
+test('a gateway that is deleted and enrolled again keeps the rest of its trial', async () => {
+    const { plant, gateway } = await world.openPlant();
+    await world.owner.startTrial(plant);
+    await toBeTold(gateway, { isPro: true });
+    const next = await replacePlant(plant);
+
+    const again = await StandInGateway.enrol(world.server.url, next.code, gateway.key);
+    await again.connect();
+
+    await toBeTold(again, { isPro: true, proUntil: gateway.state.proUntil });
 });
 
 test('tickets and pushes go on after Pro has run out', async () => {

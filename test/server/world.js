@@ -89,6 +89,7 @@ export function shareServer({ settings, ...options } = {}) {
     afterEach(async () => {
         for (const { fingerprint, key } of gatewaysOfTest) {
             await queryDatabase(world.server.databaseUrl, 'DELETE FROM gateways WHERE fingerprint = $1', [fingerprint]);
+            await queryDatabase(world.server.databaseUrl, 'DELETE FROM trials WHERE fingerprint = $1', [fingerprint]);
             spareKeys.push(key);
         }
     });

@@ -1,5 +1,5 @@
 import { OneTimeSecret, Person, Session } from '../accounts/accounts.entities.js';
-import { Gateway, Invitation, Membership } from '../gateways/gateways.entities.js';
+import { Gateway, Invitation, Membership, Trial } from '../gateways/gateways.entities.js';
 import { AlarmNotice, PushRegistration } from '../push/push.entities.js';
 import { IssuedTicket, SigningKey } from '../tickets/tickets.entities.js';
 import { CreateTables1799366400000 } from './migrations/1799366400000-create-tables.js';
@@ -20,6 +20,7 @@ export function dataSourceOptions(url) {
             Session,
             OneTimeSecret,
             Gateway,
+            Trial,
             Membership,
             Invitation,
             SigningKey,

@@ -9,6 +9,7 @@ import { hashOf, newToken, newTypedCode } from '../common/secrets.js';
 import { dateIn, dateNow, DAY_MS } from '../common/time.js';
 import { Refusal } from '../http/refusal.js';
 import { Gateway } from './gateways.entities.js';
+import { LicencesService } from './licences.service.js';
 
 export const NO_ENROLMENT_CODE = { enrolmentCodeHash: null, enrolmentCodeExpiresAt: null };
 const MIN_KEY_BITS = 2048;
@@ -35,13 +36,14 @@ function provenFingerprint({ code, publicKey, signature }) {
 }
 
 @Injectable()
-@Dependencies(EntityManager, CLOCK)
+@Dependencies(EntityManager, CLOCK, LicencesService)
 export class EnrolmentService {
     #perAddress = new AttemptLimit(30);
 
-    constructor(db, clock) {
+    constructor(db, clock, licences) {
         this.db = db;
         this.clock = clock;
+        this.licences = licences;
     }
 
     /** A gateway that is enrolled stays so until the new code is used. */
@@ -68,10 +70,13 @@ export class EnrolmentService {
         }
         const token = newToken();
         const enrolled = { ...NO_ENROLMENT_CODE, fingerprint, tokenHash: hashOf(token) };
-        const { affected } = await this.db.update(Gateway, hasCode, enrolled);
-        if (affected === 0) {
-            throw new Refusal('enrolmentCodeRefused');
-        }
+        await this.db.transaction(async (transaction) => {
+            const { affected } = await transaction.update(Gateway, hasCode, enrolled);
+            if (affected === 0) {
+                throw new Refusal('enrolmentCodeRefused');
+            }
+            await this.licences.tieTrialToKey(gateway.id, transaction);
+        });
         await this.#perAddress.forgive(address);
         return { name: gateway.name, relayId: gateway.relayId, token };
     }

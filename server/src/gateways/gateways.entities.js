@@ -1,5 +1,5 @@
 import { EntitySchema } from 'typeorm';
-import { belongsTo, FLAG, GENERATED_ID, optional, TEXT, TIME, unique, UUID } from '../database/columns.js';
+import { belongsTo, FLAG, GENERATED_ID, optional, primary, TEXT, TIME, unique, UUID } from '../database/columns.js';
 
 export const Gateway = new EntitySchema({
     name: 'Gateway',
@@ -21,6 +21,13 @@ export const Gateway = new EntitySchema({
         reportedFault: optional(TEXT),
         unreachableSince: optional(TIME),
     },
+});
+
+/** The one trial of a gateway's key. It stays when the gateway is deleted. */
+export const Trial = new EntitySchema({
+    name: 'Trial',
+    tableName: 'trials',
+    columns: { fingerprint: primary(TEXT), endsAt: TIME },
 });
 
 export const Membership = new EntitySchema({

@@ -3,7 +3,7 @@ import { EntityManager, IsNull } from 'typeorm';
 import { CLOCK } from '../common/providers.js';
 import { dateIn, dateNow, DAY_MS } from '../common/time.js';
 import { FormProblem, pageNotFound } from '../http/problems.js';
-import { Gateway } from './gateways.entities.js';
+import { Gateway, Trial } from './gateways.entities.js';
 
 const TRIAL_MS = 30 * DAY_MS;
 
@@ -28,11 +28,28 @@ export class LicencesService {
             : { kind: 'trial', isPro: true, endsAt: trialEndsAt };
     }
 
-    async startTrial({ id }) {
+    startTrial({ id }) {
         const trialEndsAt = dateIn(this.clock, TRIAL_MS);
-        const { affected } = await this.db.update(Gateway, { id, trialEndsAt: IsNull() }, { trialEndsAt });
-        if (affected === 0) {
-            throw new FormProblem('This gateway has had its trial. Ask the owner of this server for Pro.');
+        return this.db.transaction(async (transaction) => {
+            const { affected } = await transaction.update(Gateway, { id, trialEndsAt: IsNull() }, { trialEndsAt });
+            if (affected === 0) {
+                throw new FormProblem('This gateway has had its trial. Ask the owner of this server for Pro.');
+            }
+            await this.tieTrialToKey(id, transaction);
+        });
+    }
+
+    /** Called when a gateway gets its trial or a key. A key that has had a trial brings that one with it. */
+    async tieTrialToKey(id, transaction) {
+        const { fingerprint, trialEndsAt } = await transaction.findOneByOrFail(Gateway, { id });
+        if (!fingerprint) {
+            return;
+        }
+        const earlier = await transaction.findOneBy(Trial, { fingerprint });
+        if (earlier) {
+            await transaction.update(Gateway, { id }, { trialEndsAt: earlier.endsAt });
+        } else if (trialEndsAt) {
+            await transaction.insert(Trial, { fingerprint, endsAt: trialEndsAt });
         }
     }
 

@@ -65,6 +65,13 @@ export class CreateTables1799366400000 {
             )
         `);
         await queryRunner.query(`
+            CREATE TABLE "trials" (
+                "fingerprint" text NOT NULL,
+                "endsAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_3d10ec935e4c4733d3d26d1df65" PRIMARY KEY ("fingerprint")
+            )
+        `);
+        await queryRunner.query(`
             CREATE TABLE "memberships" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "gatewayId" uuid NOT NULL,
@@ -190,7 +197,7 @@ export class CreateTables1799366400000 {
     async down(queryRunner) {
         await queryRunner.query(`
             DROP TABLE "alarm_notices", "push_registrations", "issued_tickets", "signing_keys", "invitations",
-                "memberships", "gateways", "one_time_secrets", "sessions", "people"
+                "memberships", "trials", "gateways", "one_time_secrets", "sessions", "people"
         `);
     }
 }
