@@ -46,6 +46,18 @@ test.each([
     expect(await other.subscribe(['Speed'])).toMatchObject({ values: [['Speed', 40]] });
 });
 
+test('a stream of refused commands closes that socket alone', async () => {
+    const [viewer, other] = [await site.rawPhone({ role: 'viewer' }), await site.rawPhone()];
+    const { checksum } = viewer.hello.project;
+
+    for (let id = 0; id < 51; id++) {
+        viewer.send({ type: 'write', id, checksum, deadline: viewer.gatewayNow + 2000, tagId: 'Speed', raw: 55 });
+    }
+
+    expect(await viewer.closeCode).toBe(1008);
+    expect(await other.subscribe(['Speed'])).toMatchObject({ values: [['Speed', 40]] });
+});
+
 test('a phone that runs 10 s behind is dropped', async () => {
     const phone = await site.rawPhone();
 

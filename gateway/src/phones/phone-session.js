@@ -15,6 +15,10 @@ const MAX_OPEN_REQUESTS = 64;
 const PROJECT_PART_LENGTH = 128 * 1024;
 const TREND_SAMPLES = 600;
 
+// Each refused command is synced to the audit log, where real ones wait behind it. No finger comes near this rate.
+const MAX_REFUSALS = 50;
+const REFUSAL_WINDOW_MS = 10000;
+
 const logger = new Logger('Phones');
 
 /** One phone's socket. Whatever goes wrong with it ends this socket alone. */
@@ -26,6 +30,7 @@ export class PhoneSession {
     #onEnd;
     #seen;
     #openRequests = 0;
+    #refusalTimes = [];
     #subscription = null;
     #waitingAlarmRequest = null;
     #handlers = {
@@ -171,12 +176,27 @@ export class PhoneSession {
         if (result.outcome !== 'refused' && this.#subscription?.tagIds.has(message.tagId)) {
             this.#services.plants.running.feed.readingsOf([message.tagId]).forEach((reading) => this.send(reading));
         }
-        this.send({ type: 'result', id: message.id, ...result });
+        this.#answerCommand(message, result);
         this.#stream.uncork();
     }
 
     async #acknowledge(message) {
-        this.send({ type: 'result', id: message.id, ...(await this.#services.commands.acknowledge(this, message)) });
+        this.#answerCommand(message, await this.#services.commands.acknowledge(this, message));
+    }
+
+    #answerCommand({ id }, result) {
+        this.send({ type: 'result', id, ...result });
+        if (result.outcome === 'refused') {
+            this.#countRefusal();
+        }
+    }
+
+    #countRefusal() {
+        const now = this.#clock.now();
+        this.#refusalTimes = [...this.#refusalTimes.filter((time) => now - time < REFUSAL_WINDOW_MS), now];
+        if (this.#refusalTimes.length > MAX_REFUSALS) {
+            this.close(POLICY_VIOLATION);
+        }
     }
 
     async #sendAlarms(request) {

@@ -19,13 +19,13 @@ export class ProbedDevice {
         return this.#attempt(() => this.#device.open());
     }
 
-    read(tags = this.#tags) {
-        return this.#attempt(() => this.#device.read(tags));
+    read() {
+        return this.#attempt(() => this.#device.read(this.#tags));
     }
 
     /** As on a screen, only a tag that reads well can be written. */
     async write(tag, value) {
-        await this.read([tag]);
+        await this.read();
         return this.error ? refused(this.error) : writeScaled(tag, value, (raw) => this.#device.write(tag, raw));
     }
 
