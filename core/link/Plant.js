@@ -47,15 +47,15 @@ export class Plant extends EventEmitter {
         this.#values = new ValueTable({
             clock,
             staleAfterMs: staleAfterMs(pollMs),
-            onChange: (changed) => this.emit('values', changed),
+            onChange: (changed) => this.#announce('values', changed),
         });
-        this.#buttons = new PushButtons({ clock, store, onOverdue: (list) => this.emit('owedReleases', list) });
+        this.#buttons = new PushButtons({ clock, store, onOverdue: (list) => this.#announce('owedReleases', list) });
         this.#alarms = new AlarmEngine({
             project,
             platform,
             store,
-            onStored: (events) => this.emit('alarms', events),
-            onStorageError: (error) => this.emit('storageError', error),
+            onStored: (events) => this.#announce('alarms', events),
+            onStorageError: (error) => this.#announce('storageError', error),
         });
         for (const device of project.devices) {
             this.#addLink({ device, platform, createAdapter, loadCredentials: () => loadCredentials(device) });
@@ -105,8 +105,11 @@ export class Plant extends EventEmitter {
             }
         }
         await this.#buttons.releaseAll();
+        // A start may overtake this stop at either wait.
         if (this.#run === null) {
             await Promise.all([...this.#links.values()].map((link) => link.stop()));
+        }
+        if (this.#run === null) {
             await this.#alarms.stop();
         }
     }
@@ -170,6 +173,17 @@ export class Plant extends EventEmitter {
         return this.#alarms.acknowledge(eventIds, ackedBy);
     }
 
+    /** A listener's fault is thrown in a turn of its own, where it cannot cut short a poll, a release or a save. */
+    #announce(event, ...args) {
+        try {
+            this.emit(event, ...args);
+        } catch (error) {
+            this.#clock.setTimeout(() => {
+                throw error;
+            }, 0);
+        }
+    }
+
     #noLaterThan(deadline = Infinity) {
         return Math.min(deadline, this.#clock.now() + WRITE_DEADLINE_MS);
     }
@@ -198,7 +212,7 @@ export class Plant extends EventEmitter {
         link.on('poll', (stamp) => {
             // What a slow cycle brings is too old to show as live, but it is a true reading, and may be an alarm.
             this.#record(recorded, stamp.wallAt, (tag) => this.#values.get(tag.id).value);
-            this.emit('poll', stamp, device.id);
+            this.#announce('poll', stamp, device.id);
         });
         this.#links.set(device.id, link);
     }
@@ -211,7 +225,7 @@ export class Plant extends EventEmitter {
             this.#buttons.releaseOn(device);
         }
         this.#alarms.noteLinkState(definition, status.state);
-        this.emit('status', status, definition.id);
+        this.#announce('status', status, definition.id);
     }
 
     #record(tags, t, readingOf) {

@@ -9,8 +9,18 @@ const RELEASE_RETRY_MS = 1000;
 // The PLC may clear the bit before it can be read, so any good read after the acknowledgement confirms an "on".
 const anyValue = () => true;
 
-function endpointOf({ protocol, host, port }) {
-    return `${protocol}://${host}:${port}`;
+// Several machines can share a host and port: units behind a bridge, and controllers in a rack.
+function endpointOf({ host, port, options: { unitId, rack, slot, remoteTsap, path } }) {
+    return JSON.stringify({ host, port, unitId, rack, slot, remoteTsap, path });
+}
+
+/** The link to the device that is owed a release. Since then it may have got a new id or a new address. */
+function linkOwed(owed, links) {
+    const candidates = links.filter(({ definition }) => definition.protocol === owed.protocol);
+    return (
+        candidates.find(({ definition }) => definition.id === owed.tag.deviceId) ??
+        candidates.find(({ definition }) => endpointOf(definition) === owed.endpoint)
+    );
 }
 
 /**
@@ -40,9 +50,7 @@ export class PushButtons {
     /** Takes up the releases that an earlier run owed. Each carries its tag, as the project may have changed. */
     async restore(links) {
         for (const owed of await this.#store.loadOwedReleases()) {
-            const link =
-                links.find(({ definition }) => definition.id === owed.tag.deviceId) ??
-                links.find(({ definition }) => endpointOf(definition) === owed.endpoint);
+            const link = linkOwed(owed, links);
             if (link) {
                 this.#track({ owed, device: link.device, isDue: true, isOverdue: true });
             }
@@ -99,8 +107,13 @@ export class PushButtons {
     }
 
     async #sendOwingRelease({ element, tag, link, holder, deadline, onRaw }) {
-        const raw = rawOfValue(tag, element.offValue);
-        const owed = { tag, raw, label: element.label || tag.name, endpoint: endpointOf(link.definition) };
+        const owed = {
+            tag,
+            raw: rawOfValue(tag, element.offValue),
+            label: element.label || tag.name,
+            protocol: link.definition.protocol,
+            endpoint: endpointOf(link.definition),
+        };
         const press = this.#track({ owed, device: link.device, element, holder, isSending: true });
         const failure = await this.#storeThenSend(press, onRaw, deadline);
         press.isSending = false;
