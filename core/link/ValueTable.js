@@ -7,11 +7,11 @@ export function stampOf(clock, at = clock.now()) {
     return { at, wallAt: Math.round(clock.wallNow() - (clock.now() - at)) };
 }
 
-function errorInRaw(tag, raw) {
+function errorInNumber(tag, raw, value) {
     if (typeof raw !== 'number') {
         return null;
     }
-    if (!Number.isFinite(raw)) {
+    if (!Number.isFinite(value)) {
         return projectError('valueNotFinite');
     }
     return tag.dataType === 'int64' && !Number.isSafeInteger(raw) ? projectError('valueNotExact') : null;
@@ -23,9 +23,10 @@ function nextTagValue(previous, tag, result, quality, timestamp) {
     if (raw === previous.raw && quality === 'good' && previous.quality === 'good') {
         return previous;
     }
-    const error = result.error ?? errorInRaw(tag, raw);
+    const value = valueOfRaw(tag, raw);
+    const error = result.error ?? errorInNumber(tag, raw, value);
     if (!error) {
-        return { tagId: tag.id, raw, value: valueOfRaw(tag, raw), quality, error: null, timestamp };
+        return { tagId: tag.id, raw, value, quality, error: null, timestamp };
     }
     if (error.message === previous.error?.message) {
         return previous;

@@ -39,3 +39,12 @@ test('setting the wall clock back keeps no value fresh', async () => {
 
     expect(table.get('speed').quality).toBe('stale');
 });
+
+test('a number that scaling makes too large is bad', () => {
+    const clock = createManualClock();
+    const table = createTable(clock);
+
+    table.apply([{ ...TAGS[0], dataType: 'float64', scale: 10 }], [{ raw: 1e308 }], stampOf(clock));
+
+    expect(table.get('speed')).toMatchObject({ value: null, quality: 'bad', error: { code: 'valueNotFinite' } });
+});

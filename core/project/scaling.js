@@ -4,15 +4,21 @@ import { projectError } from './errors.js';
 // A double holds 15 decimal digits exactly. Past them is the noise that would put 3 × 0.1 above a limit of 0.3.
 const EXACT_DIGITS = 15;
 const MAX_DECIMALS = 100;
+const LAST_EXACT_POWER_OF_TEN = 22;
 
-function addWithoutNoise(a, b) {
+function roundToDecimals(number, decimals) {
+    const step = 10 ** decimals;
+    const steps = Math.round(number * step);
+    return decimals > LAST_EXACT_POWER_OF_TEN ? Number(`${steps}e-${decimals}`) : steps / step;
+}
+
+export function addWithoutNoise(a, b) {
     const sum = a + b;
     if (Number.isInteger(sum)) {
         return sum;
     }
     const wholeDigits = Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b)))) + 1;
-    const step = 10 ** Math.min(EXACT_DIGITS - wholeDigits, MAX_DECIMALS);
-    return Math.round(sum * step) / step;
+    return roundToDecimals(sum, Math.min(EXACT_DIGITS - wholeDigits, MAX_DECIMALS));
 }
 
 /** The decimal that a float32 stands for: 21.3, not 21.299999237060547. */
@@ -20,8 +26,7 @@ function decimalOfFloat32(raw) {
     if (Number.isInteger(raw)) {
         return raw;
     }
-    const step = 10 ** (6 - Math.floor(Math.log10(Math.abs(raw))));
-    const sevenDigits = Math.round(raw * step) / step;
+    const sevenDigits = roundToDecimals(raw, 6 - Math.floor(Math.log10(Math.abs(raw))));
     return Math.fround(sevenDigits) === raw ? sevenDigits : raw;
 }
 

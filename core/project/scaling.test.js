@@ -72,3 +72,7 @@ test.each([
 ])('%d in format "%s" for %s is %s', (value, format, locale, text) => {
     expect(formatNumber(value, format, locale)).toBe(text);
 });
+
+test('a tiny scale adds no noise', () => {
+    expect(valueOfRaw(tag({ scale: 1e-9 }), 3)).toBe(3e-9);
+});
