@@ -84,10 +84,7 @@ export class AlarmEngine {
             this.#clock.clearTimeout(this.#unreachableTimers.get(device.id));
             this.#unreachableTimers.delete(device.id);
         } else if (!this.#unreachableTimers.has(device.id)) {
-            const timer = this.#clock.setTimeout(
-                () => this.#raise(keyOf(fields), () => fields),
-                NO_CONNECTION_AFTER_MS,
-            );
+            const timer = this.#clock.setTimeout(() => this.#raise(fields), NO_CONNECTION_AFTER_MS);
             this.#unreachableTimers.set(device.id, timer);
             // A start after a stop takes up the changes that could not be stored by then.
             this.#writer.flush();
@@ -126,20 +123,22 @@ export class AlarmEngine {
         // Only a reading outside the condition restarts the delay, so a link that keeps dropping hides no alarm.
         alarm.holdsSince ??= now;
         if (!isRaised && now - alarm.holdsSince >= alarm.definition.delayMs) {
-            this.#raise(alarm.key, () => ({
-                ...alarm.fields,
+            this.#raise(alarm.fields, () => ({
                 valueAtTrigger: value,
                 leadUp: thinSamples(history.samplesUntil(this.#clock.wallNow()), LEAD_UP_SAMPLES),
             }));
         }
     }
 
-    #raise(key, describe) {
-        const event = this.#openEvents.get(key);
+    #raise(fields, describeTrigger) {
+        const event = this.#openEvents.get(keyOf(fields));
         if (!event) {
-            this.#change(newEvent({ ...describe(), id: this.#crypto.randomUuid(), raisedAt: this.#clock.wallNow() }));
+            const id = this.#crypto.randomUuid();
+            this.#change(newEvent({ ...fields, ...describeTrigger?.(), id, raisedAt: this.#clock.wallNow() }));
         } else if (!isActive(event)) {
-            this.#change(raisedAgain(event));
+            // A project update may have made it critical since, and then it must sound and be pushed.
+            const { severity, text, advice } = fields;
+            this.#change({ ...raisedAgain(event), severity, text, advice });
         }
     }
 

@@ -77,6 +77,18 @@ test('an alarm clears only beyond its deadband', async () => {
     expect(events()).toMatchObject([{ state: 'clearedUnacked' }]);
 });
 
+test.each([
+    ['gt', 0.3, [1, 0.2], 'clearedUnacked'],
+    ['lt', 0.2, [0, 0.3], 'clearedUnacked'],
+    ['eq', 0.3, [0.3, 0.4], 'activeUnacked'],
+])('%s %d with a deadband of 0.1 has its edge exactly there', async (condition, threshold, values, state) => {
+    const { poll, events } = await start({ alarm: { condition, threshold, deadband: 0.1 } });
+
+    await poll(...values);
+
+    expect(events()).toMatchObject([{ state }]);
+});
+
 test('an alarm with a delay needs its condition to hold that long', async () => {
     const { poll, events } = await start({ alarm: { delayMs: 1000 } });
 
@@ -156,6 +168,17 @@ test('an event whose definition is gone clears, keeps its text, and closes once 
     expect(events()).toMatchObject([{ state: 'clearedUnacked', text: 'Too hot' }]);
     await acknowledge();
     expect(events()).toMatchObject([{ state: 'closed' }]);
+});
+
+test('an alarm that returns after a project update has its new severity and text', async () => {
+    const before = await start({ alarm: { severity: 'info' } });
+    await before.poll(85, 70);
+    const alarm = { id: 'Too hot', text: 'Stop the pump', severity: 'critical' };
+    const { poll, events } = await start({ store: before.store, alarm });
+
+    await poll(85);
+
+    expect(events()).toMatchObject([{ state: 'activeUnacked', count: 2, severity: 'critical', text: 'Stop the pump' }]);
 });
 
 test('500 alarms raised in one poll are stored in one transaction', async () => {

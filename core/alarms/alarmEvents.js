@@ -43,6 +43,7 @@ export function noConnectionFields(device) {
         definitionId: noConnectionId(device.id),
         severity: 'warning',
         text: `No connection to ${device.name}`,
+        advice: '',
         condition: NO_CONNECTION,
         tagId: null,
         tagName: device.name,

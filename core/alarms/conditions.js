@@ -1,11 +1,17 @@
-// `margin` is the deadband while the alarm is active, and 0 before.
+import { addWithoutNoise } from '../project/scaling.js';
+
+// `low` and `high` are the threshold, widened by the deadband while the alarm is active.
 const CONDITIONS = {
-    gt: (value, threshold, margin) => value > threshold - margin,
-    lt: (value, threshold, margin) => value < threshold + margin,
-    eq: (value, threshold, margin) => Math.abs(value - threshold) <= margin,
+    gt: (value, low) => value > low,
+    lt: (value, _low, high) => value < high,
+    eq: (value, low, high) => value >= low && value <= high,
     true: (value) => value !== 0,
 };
 
 export function conditionHolds({ condition, threshold, deadband }, value, isActive) {
-    return CONDITIONS[condition](value, threshold, isActive ? deadband : 0);
+    const holds = CONDITIONS[condition];
+    if (isActive && deadband > 0) {
+        return holds(value, addWithoutNoise(threshold, -deadband), addWithoutNoise(threshold, deadband));
+    }
+    return holds(value, threshold, threshold);
 }
