@@ -18,6 +18,7 @@ export class ModbusAdapter {
     #session = new SessionHolder();
     #deadUnits;
     #readerByUnitId = new Map();
+    #spanByAnsweringUnitId = new Map();
     #unitsByTags = new WeakCache((tags) => spansByUnit(tags, this.#device.options));
 
     constructor({ device, platform, onBroken }) {
@@ -119,7 +120,7 @@ export class ModbusAdapter {
         if (failures.every(Boolean)) {
             failures.push(...(await readEach(dead)));
         }
-        if (failures.length > 0 && failures.every(Boolean)) {
+        if (failures.length > 0 && failures.every(Boolean) && !(await this.#doesAnotherAnswer(units, pass))) {
             throw failures[0];
         }
         alive.forEach(({ unitId }, index) => {
@@ -129,11 +130,22 @@ export class ModbusAdapter {
         });
     }
 
+    /** A screen may show only a dead unit. One that answered earlier then tells whether the socket is sound. */
+    async #doesAnotherAnswer(units, pass) {
+        for (const [unitId, span] of this.#spanByAnsweringUnitId) {
+            if (!this.#deadUnits.errorOf(unitId) && !units.some((unit) => unit.unitId === unitId)) {
+                return (await this.#readUnit({ unitId, spans: [span] }, { ...pass, results: [] })) === null;
+            }
+        }
+        return false;
+    }
+
     /** Resolves with null, or with the error of a unit that did not answer. */
     async #readUnit({ unitId, spans }, pass) {
         try {
             await this.#readerOf(unitId).read(spans, pass);
             this.#deadUnits.revive(unitId);
+            this.#spanByAnsweringUnitId.set(unitId, spans[0]);
             return null;
         } catch (error) {
             if (!isNoAnswer(error)) {

@@ -107,6 +107,22 @@ test('a silent unit spoils only its own tags', async () => {
     expect(firstRead).toEqual(WITH_3_SILENT);
 });
 
+test('a read of a dead unit alone does not fail the link while another unit answers', async () => {
+    const { adapter } = await startBridge({ deadUnitIds: [3], deadUnitException: 0x0b });
+    await adapter.read([TAGS[0]]);
+
+    expect(await readAll(adapter, [TAGS[2]])).toEqual(['modbusUnitUnreachable']);
+});
+
+test('a read of a dead unit alone fails the link once the other unit is gone too', async () => {
+    const { fake, adapter } = await startBridge({ deadUnitIds: [3], deadUnitException: 0x0b });
+    await adapter.read(TAGS);
+
+    fake.faults.deadUnitIds = UNIT_IDS;
+
+    await expect(adapter.read([TAGS[2]])).rejects.toMatchObject({ code: 'modbusUnitUnreachable' });
+});
+
 test('a silent unit costs one timeout, however many requests it was due', async () => {
     const { requestsTo } = await startBridgeWithSilentUnit([...TAGS, modbusTag(40100, { unitId: 3 })]);
 
