@@ -17,18 +17,19 @@ import GatewayTestOutcome from './GatewayTestOutcome';
 import RemoteFields from './RemoteFields';
 
 /** `linkFields` are the parameters of the link that opened the editor. A new connection starts with a sign-in. */
-export default function RemoteEditor({ connection, linkFields }) {
+export default function RemoteEditor({ connection, linkFields, onUnsavedChange }) {
     const { session } = useAccount();
     // Decided once: a session that ends later must not take typed text with it.
     const [needsSignIn] = useState(!connection && !session);
-    const query = new URLSearchParams({ mode: 'remote', ...linkFields }).toString();
     if (needsSignIn) {
+        const query = new URLSearchParams({ mode: 'remote', ...linkFields });
         return <Redirect href={signInHref(`/connection-editor?${query}`)} />;
     }
-    return <RemoteForm key={query} connection={connection} suggestion={suggestionSchema.parse(linkFields)} />;
+    const suggestion = suggestionSchema.parse(linkFields);
+    return <RemoteForm connection={connection} suggestion={suggestion} onUnsavedChange={onUnsavedChange} />;
 }
 
-function RemoteForm({ connection, suggestion }) {
+function RemoteForm({ connection, suggestion, onUnsavedChange }) {
     const runtime = useRuntime();
     const { connections, services } = runtime;
     const { form, checkWayIn } = useRemoteForm(connection, suggestion);
@@ -88,6 +89,7 @@ function RemoteForm({ connection, suggestion }) {
                 renderOutcome={renderOutcome}
                 save={save}
                 savedId={savedId}
+                onUnsavedChange={onUnsavedChange}
             >
                 <RemoteFields />
             </EditorPage>

@@ -13,7 +13,7 @@ import CertificateSheet from './CertificateSheet';
 import DirectFields from './DirectFields';
 import EditorPage from './EditorPage';
 
-export default function DirectEditor({ connection }) {
+export default function DirectEditor({ connection, onUnsavedChange }) {
     const { t } = useTranslation('connections');
     const runtime = useRuntime();
     const { connections, deviceLogins, services } = runtime;
@@ -68,6 +68,7 @@ export default function DirectEditor({ connection }) {
                 testResult={question ? null : testResult}
                 save={save}
                 savedId={savedId}
+                onUnsavedChange={onUnsavedChange}
             >
                 {isLoginUnreadable && <Banner tone="warning" message={t('opcua.loginUnreadable')} />}
                 <DirectFields isProtocolFixed={Boolean(connection?.projectId)} />

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../../components/Banner';
@@ -23,12 +24,16 @@ export default function EditorPage({
     renderOutcome = (outcome) => <TestOutcome {...outcome} />,
     save,
     savedId,
+    onUnsavedChange,
     children,
 }) {
     const { t } = useTranslation('connections');
     const errorText = useErrorText();
     const { isDirty, isLoading } = useFormState();
     const outcome = test.error ? { error: test.error } : testResult;
+    const hasUnsavedInput = isDirty && !savedId;
+
+    useEffect(() => onUnsavedChange(hasUnsavedInput), [hasUnsavedInput, onUnsavedChange]);
 
     const footer = (
         <>
@@ -68,7 +73,7 @@ export default function EditorPage({
                     {children}
                 </>
             )}
-            <DiscardGuard hasUnsavedInput={isDirty && !savedId} />
+            <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
             {savedId && <Redirect href={`/project-import?connectionId=${savedId}`} />}
         </Page>
     );
