@@ -1,3 +1,4 @@
+import { linkError } from '../link/errors.js';
 import { MAX_FILE_BYTES } from '../project/projectFile.js';
 import { remoteError } from './errors.js';
 import { GatewayChannel } from './GatewayChannel.js';
@@ -23,10 +24,15 @@ function presentedFingerprint(platform, way) {
 }
 
 /** A stored ticket that is refused gets one more round, with a new one. */
-async function visit({ connection, platform, getTicket, getRelayWay }, errand) {
+async function visit({ connection, platform, getTicket, getRelayWay, signal }, errand) {
     let renew = false;
     async function visitBy(way) {
+        if (signal?.aborted) {
+            throw linkError('offline');
+        }
         const channel = new GatewayChannel({ platform });
+        const close = () => channel.close();
+        signal?.addEventListener('abort', close);
         try {
             await channel.open({ way, fingerprint: connection.certFingerprint, getTicket: () => getTicket({ renew }) });
             return await errand(channel);
@@ -34,11 +40,13 @@ async function visit({ connection, platform, getTicket, getRelayWay }, errand) {
             renew ||= error.code === 'ticketRefused';
             throw error;
         } finally {
-            channel.close();
+            signal?.removeEventListener('abort', close);
+            close();
         }
     }
-    const first = await tryWays({ connection, getRelayWay }, visitBy);
-    return first.error && renew ? tryWays({ connection, getRelayWay }, visitBy) : first;
+    const ways = { connection, getRelayWay, isAbandoned: () => signal?.aborted };
+    const first = await tryWays(ways, visitBy);
+    return first.error && renew ? tryWays(ways, visitBy) : first;
 }
 
 async function fetchProjectText(channel, onProgress) {
@@ -74,7 +82,10 @@ export async function testGateway(options) {
     return { roundTripMs: null, hello: null, ...rest, ...result };
 }
 
-/** Gives the `text` of the gateway's project file. `onProgress(share)` goes from 0 to 1. */
+/**
+ * Gives the `text` of the gateway's project file. `onProgress(share)` goes from 0 to 1. Aborting `signal` closes the
+ * socket and ends the download with an error.
+ */
 export async function downloadProject({ onProgress, ...options }) {
     const { result, ...rest } = await visit(options, (channel) => fetchProjectText(channel, onProgress));
     return { text: null, ...rest, ...result };

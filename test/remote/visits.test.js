@@ -66,3 +66,27 @@ test('a gateway without a project says so', async () => {
 
     expect(await downloadProject(options)).toMatchObject({ text: null, error: { code: 'gatewayHasNoProject' } });
 });
+
+test('a cancelled download closes its socket, and does not go on to the relay', async () => {
+    const { options, fake, endings } = await phones.create({ connection: { relayId: '7KQ2-9XMD' } });
+    const controller = new AbortController();
+    fake.ignoredTypes.push('project');
+    const download = downloadProject({ ...options, signal: controller.signal });
+    await eventually(() => expect(fake.messagesOf('project')).toHaveLength(1));
+
+    controller.abort();
+
+    expect(await download).toMatchObject({ text: null });
+    expect(endings).toEqual(['close']);
+});
+
+test('a download that is cancelled while the relay is being asked does not dial', async () => {
+    const { options, endings } = await phones.create({ connection: { host: '', relayId: '7KQ2-9XMD' } });
+    const controller = new AbortController();
+    const download = downloadProject({ ...options, signal: controller.signal });
+
+    controller.abort();
+
+    expect(await download).toMatchObject({ text: null });
+    expect(endings).toEqual([]);
+});

@@ -144,6 +144,7 @@ test('a session that ends during a test loses no typed text', async () => {
     await tap('Sign in with Lineside');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Bottling');
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 });
 
 test('Connections offers the account’s gateways that are not on this phone', async () => {
@@ -156,11 +157,21 @@ test('Connections offers the account’s gateways that are not on this phone', a
 });
 
 test('Project Import shows its progress while the gateway sends the project', async () => {
-    const site = await startRemoteSite();
     site.gateway.ignoredTypes.push('project');
 
     await site.launch({ path: '/project-import?connectionId=bottling' });
 
     await eventually(() => expect(site.gateway.messagesOf('project')).toHaveLength(1));
     expect(screen.getByRole('progressbar', { name: 'Fetching the project' })).toBeOnTheScreen();
+});
+
+test('leaving Project Import closes the socket of its download', async () => {
+    site.gateway.ignoredTypes.push('project');
+    // Without a project the connection has no socket of its own.
+    await site.launch({ connections: [site.saved({ fileText: null })], path: '/project-import?connectionId=bottling' });
+    await eventually(() => expect(site.gateway.messagesOf('project')).toHaveLength(1));
+
+    await tap('Back');
+
+    await eventually(() => expect(site.gateway.openSockets()).toBe(0));
 });

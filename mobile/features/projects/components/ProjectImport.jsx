@@ -2,7 +2,7 @@ import { LinesideError } from '@lineside/core/errors.js';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRouter } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
@@ -30,6 +30,7 @@ export default function ProjectImport({ connection }) {
     const installed = useProject(connection.id);
     const [offer, setOffer] = useState(null);
     const [percent, setPercent] = useState(0);
+    const abortController = useRef(null);
     const { session } = useAccount();
     const isRemote = connection.mode === 'remote';
     const sourceText = (key) => t(`sources.${connection.mode}.${key}`);
@@ -39,10 +40,12 @@ export default function ProjectImport({ connection }) {
     }
 
     const loading = useAction(async () => {
+        abortController.current = new AbortController();
         try {
-            const loaded = await PROJECT_SOURCES[connection.mode](connection, runtime, (share) =>
-                setPercent(Math.round(share * 100)),
-            );
+            const loaded = await PROJECT_SOURCES[connection.mode](connection, runtime, {
+                onProgress: (share) => setPercent(Math.round(share * 100)),
+                signal: abortController.current.signal,
+            });
             setOffer(loaded ?? offer);
         } catch (error) {
             // Install must not stay on offer for the file before the one that failed.
@@ -58,6 +61,7 @@ export default function ProjectImport({ connection }) {
     useEffect(() => {
         fetchUnasked();
     }, [session]);
+    useEffect(() => () => abortController.current?.abort(), []);
 
     const installing = useAction(async () => {
         await runtime.connections.installProject(connection.id, offer.project);

@@ -19,7 +19,7 @@ async function pickProjectFile(connection, { services }) {
 
 /**
  * Where each mode gets its project. A source resolves with the offer `{ origin, project, problems }`, whose `project`
- * is null if it cannot be installed, or with null if the person cancelled. It may call its third argument with the
- * share that has arrived. Its wording is under `sources`.
+ * is null if it cannot be installed, or with null if the person cancelled. Its third argument has `onProgress(share)`
+ * and a `signal` that aborts when the screen is left. Its wording is under `sources`.
  */
 export const PROJECT_SOURCES = { direct: pickProjectFile, remote: fetchGatewayProject };
