@@ -55,8 +55,7 @@ export class AlarmWriter {
             return false;
         }
         this.#reportFailure(null);
-        // In a turn of its own, so that a listener that throws cannot stop later changes from being stored.
-        queueMicrotask(() => this.#onStored(events));
+        this.#onStored(events);
         return true;
     }
 
