@@ -67,7 +67,7 @@ export async function launchApp({
 } = {}) {
     const sqlite = createTestSqlite();
     const services = createTestServices({ sqlite, platform, overrides });
-    let rendered = null;
+    let rendering = null;
 
     const phone = {
         services,
@@ -76,11 +76,13 @@ export async function launchApp({
         async start(startPath) {
             system.appState = 'active';
             system.launchUrl = startPath ? linkTo(startPath) : null;
-            rendered = await renderAsync(<App services={services} />, { wrapper: View });
+            rendering = renderAsync(<App services={services} />, { wrapper: View });
+            await rendering;
         },
         async quit() {
-            await rendered?.unmountAsync();
-            rendered = null;
+            // A test that timed out may still be starting the app, whose sockets would then keep Jest from ending.
+            await (await rendering)?.unmountAsync();
+            rendering = null;
             await eventually(async () => {
                 // Stopping can wait on a deadline, which a manual clock would never reach.
                 await services.platform.clock.advance?.(sqlite.isOpen ? 100 : 0);
@@ -93,7 +95,7 @@ export async function launchApp({
         },
 
         /** As when Android rebuilds its activity: the app is mounted afresh, with no pause after the unmount. */
-        remount: () => rendered.rerenderAsync(<App key="remounted" services={services} />),
+        remount: async () => (await rendering).rerenderAsync(<App key="remounted" services={services} />),
 
         rotate,
         goInactive: () => setAppState('inactive'),

@@ -7,5 +7,7 @@ const APP_FOLDER = path.join(path.dirname(require.resolve('@lineside/mobile/pack
 export function routeContext() {
     const files = readdirSync(APP_FOLDER, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
     const keys = files.map((file) => `./${file.split(path.sep).join('/')}`);
-    return Object.assign((key) => require(path.join(APP_FOLDER, key)), { keys: () => keys });
+    // Loaded now, since compiling the screens on a busy machine could use up the time of a file's first test.
+    const modules = new Map(keys.map((key) => [key, require(path.join(APP_FOLDER, key))]));
+    return Object.assign((key) => modules.get(key), { keys: () => keys });
 }
