@@ -4,8 +4,6 @@ import { shareServer } from './world.js';
 const FIRST = '1 critical alarm';
 const REPEAT = 'Not yet acknowledged. 1 critical alarm';
 const UNREACHABLE = expect.stringContaining('Gateway unreachable');
-const STORAGE_FAILING = expect.stringContaining('cannot save its alarms');
-const PROJECT_FAILING = expect.stringContaining('cannot load its project');
 const BACK = expect.stringContaining('The gateway is back');
 
 const world = shareServer();
@@ -59,48 +57,32 @@ test('in a flood a later critical waits ten seconds, and takes the waiting warni
     await inbox.toHold('20 critical alarms', '1 critical alarm, 1 warning');
 });
 
-test('a gateway that cannot store its alarms is pushed once, and so is its recovery', async () => {
-    const { gateway, inbox, toGetNothingBut } = await world.openWatchedPlant();
+describe.each([
+    ['cannot save its alarms', 'isStorageFailing'],
+    ['cannot load its project', 'isProjectFailing'],
+])('a gateway that %s', (words, flag) => {
+    test('is pushed once, and so is its recovery', async () => {
+        const { gateway, inbox, toGetNothingBut } = await world.openWatchedPlant();
+        const fault = expect.stringContaining(words);
 
-    gateway.isStorageFailing = true;
-    await gateway.beat();
-    await inbox.toHold(STORAGE_FAILING);
-    await toGetNothingBut(STORAGE_FAILING);
-    gateway.isStorageFailing = false;
-    await gateway.beat();
+        gateway[flag] = true;
+        await gateway.beat();
+        await inbox.toHold(fault);
+        await toGetNothingBut(fault);
+        gateway[flag] = false;
+        await gateway.beat();
 
-    await inbox.toHold(STORAGE_FAILING, '1 warning', BACK);
-});
+        await inbox.toHold(fault, '1 warning', BACK);
+    });
 
-test('the page of a gateway that cannot store its alarms says so', async () => {
-    const { plant, gateway, operator } = await world.openPlant();
+    test('says so on its page', async () => {
+        const { plant, gateway, operator } = await world.openPlant();
 
-    gateway.isStorageFailing = true;
-    await gateway.beat();
+        gateway[flag] = true;
+        await gateway.beat();
 
-    expect((await operator.browser.open(plant.path)).text).toContain('cannot save its alarms');
-});
-
-test('a gateway that cannot load its project is pushed once, and so is its recovery', async () => {
-    const { gateway, inbox, toGetNothingBut } = await world.openWatchedPlant();
-
-    gateway.isProjectFailing = true;
-    await gateway.beat();
-    await inbox.toHold(PROJECT_FAILING);
-    await toGetNothingBut(PROJECT_FAILING);
-    gateway.isProjectFailing = false;
-    await gateway.beat();
-
-    await inbox.toHold(PROJECT_FAILING, '1 warning', BACK);
-});
-
-test('the page of a gateway that cannot load its project says so', async () => {
-    const { plant, gateway, operator } = await world.openPlant();
-
-    gateway.isProjectFailing = true;
-    await gateway.beat();
-
-    expect((await operator.browser.open(plant.path)).text).toContain('cannot load its project');
+        expect((await operator.browser.open(plant.path)).text).toContain(words);
+    });
 });
 
 test('a gateway that returns without its project is pushed as that, and not as back', async () => {
@@ -111,7 +93,7 @@ test('a gateway that returns without its project is pushed as that, and not as b
     gateway.isProjectFailing = true;
     await gateway.connect();
 
-    await inbox.toHold(UNREACHABLE, PROJECT_FAILING);
+    await inbox.toHold(UNREACHABLE, expect.stringContaining('cannot load its project'));
 });
 
 test('a gateway that is silent for a minute is pushed once, and so is its return', async () => {

@@ -78,8 +78,8 @@ export class PlantService extends EventEmitter {
         if (project) {
             await this.#run(project, file);
         } else {
-            this.loadProblem = describeProblem(problems[0]);
-            this.#logger.error(`The project cannot run. Install it again. ${this.loadProblem}`);
+            this.loadProblem = problems[0].error.message;
+            this.#logger.error(`The project cannot run. Install it again. ${describeProblem(problems[0])}`);
         }
     }
 
