@@ -9,12 +9,13 @@ const UNDO_STEPS = 200;
 /**
  * `project` has the file's shape, but is a draft: optional fields may be absent, and a number field may hold the text
  * that was typed. `editedIn` is the view in which it was last changed, and `saved` is the project that a file holds.
+ * `isDownloaded` says that this file was a download, which the person may have cancelled without the page being told.
  */
 export const projectStore = createStore(
     temporal(
         () => {
             const project = newProject();
-            return { project, editedIn: null, saved: project };
+            return { project, editedIn: null, saved: project, isDownloaded: false };
         },
         {
             limit: UNDO_STEPS,
@@ -85,12 +86,12 @@ export function redo() {
 }
 
 export function markSaved(project) {
-    projectStore.setState({ saved: project });
+    projectStore.setState({ saved: project, isDownloaded: true });
 }
 
 /** Starts work on another project, with nothing to undo. */
-export function loadProject(project, { isSaved }) {
-    projectStore.setState({ project, editedIn: null, saved: isSaved ? project : null });
+export function loadProject(project, { isSaved, isDownloaded = false }) {
+    projectStore.setState({ project, editedIn: null, saved: isSaved ? project : null, isDownloaded });
     history().clear();
     lastStep = null;
     resetView();

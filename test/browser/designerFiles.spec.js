@@ -99,6 +99,19 @@ test('work stays until the person says that its download arrived', async ({ desi
     expect(JSON.parse(savedAgain).name).toBe('Mixer');
 });
 
+test('New asks whether an earlier download arrived, in another tab too', async ({ designer }) => {
+    await openProject(designer, await projectFileText({ name: 'Oven' }));
+    await download(button(designer, 'Save'));
+    // A tab hands the work over only once it is stored.
+    const nextTab = await designer.context().newPage();
+    await nextTab.goto(designer.url());
+    await button(nextTab, 'Continue here').click();
+
+    await button(nextTab, 'New').click();
+
+    await expect(nextTab.getByRole('dialog')).toContainText('Do you have the file?');
+});
+
 test('a file that was edited by hand opens, with a warning and its problems', async ({ designer }) => {
     await openProject(designer, (await projectFileText()).replace('40001', '40000'));
 

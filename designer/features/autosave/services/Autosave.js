@@ -16,8 +16,8 @@ function changedPages(list, items, storedItems = []) {
 }
 
 /**
- * Keeps the work in progress in `storage`, which has idb-keyval's `getMany` and `setMany`. The work is
- * `{ project, isSaved }`. Lists are stored in pages, so that a keystroke does not store 20,000 tags again.
+ * Keeps the work in progress in `storage`, which has idb-keyval's `getMany` and `setMany`. The work is the `project`
+ * and flags about it. Lists are stored in pages, so that a keystroke does not store 20,000 tags again.
  */
 export class Autosave {
     #storage;
@@ -42,14 +42,14 @@ export class Autosave {
         if (!head) {
             return null;
         }
-        const { fields, lengths, isSaved } = head;
+        const { fields, lengths, ...flags } = head;
         const project = { ...fields };
         for (const [index, list] of LISTS.entries()) {
             const pages = await this.#storage.getMany(pagesOf(list, lengths[index]).map(({ key }) => key));
             project[list] = pages.flat();
         }
         this.#storedProject = project;
-        return { project, isSaved };
+        return { project, ...flags };
     }
 
     /** Stores the work at once. Of several that come during one write, only the last is written. */
@@ -69,9 +69,9 @@ export class Autosave {
         if (!work) {
             return;
         }
-        const { project, isSaved } = work;
+        const { project, ...flags } = work;
         const { devices, tags, screens, alarms, ...fields } = project;
-        const head = { fields, lengths: LISTS.map((list) => project[list].length), isSaved };
+        const head = { fields, lengths: LISTS.map((list) => project[list].length), ...flags };
         const pages = LISTS.flatMap((list) => changedPages(list, project[list], this.#storedProject?.[list]));
         try {
             await this.#storage.setMany([...pages, ['head', head]]);

@@ -42,7 +42,7 @@ async function resumeWork() {
     }
     return projectStore.subscribe((state) => {
         sessionStore.setState({ isKept: false });
-        autosave.keep({ project: state.project, isSaved: !hasUnsavedWork(state) });
+        autosave.keep({ project: state.project, isSaved: !hasUnsavedWork(state), isDownloaded: state.isDownloaded });
     });
 }
 

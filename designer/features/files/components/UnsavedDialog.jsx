@@ -1,54 +1,48 @@
-import { useState } from 'react';
+import { useStore } from 'zustand';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import useProject from '../../../hooks/useProject';
+import { hasUnsavedWork, projectStore } from '../../../services/projectStore';
 import { saveProject } from '../services/saveProject';
+
+const BEFORE_SAVING = {
+    title: 'Save your changes first?',
+    state: 'has changes that are in no file.',
+    proceed: 'Discard changes',
+    save: 'Save',
+};
+
+const AFTER_SAVING = {
+    title: 'Do you have the file?',
+    state: 'should be in your downloads.',
+    proceed: 'Continue',
+    save: 'Save again',
+};
 
 export default function UnsavedDialog({ onProceed, onClose }) {
     const name = useProject((project) => project.name);
-    const [isDownloading, setIsDownloading] = useState(false);
+    const isUnsaved = useStore(projectStore, hasUnsavedWork);
+    const words = isUnsaved ? BEFORE_SAVING : AFTER_SAVING;
 
-    function proceed() {
+    function handleProceed() {
         onClose();
         onProceed();
     }
 
-    async function handleSave() {
-        setIsDownloading(await saveProject());
-    }
-
-    // A page is not told whether the person cancelled the browser's own "Save as".
-    if (isDownloading) {
-        return (
-            <Dialog
-                title="Do you have the file?"
-                onClose={onClose}
-                actions={
-                    <>
-                        <Button label="Save again" onClick={handleSave} />
-                        <Button label="Continue" variant="primary" onClick={proceed} />
-                    </>
-                }
-            >
-                <p className="secondary">Continue once your browser has saved “{name}”.</p>
-            </Dialog>
-        );
-    }
-
     return (
         <Dialog
-            title="Save your changes first?"
+            title={words.title}
             onClose={onClose}
             actions={
                 <>
                     <Button label="Cancel" onClick={onClose} />
-                    <Button label="Discard changes" variant="danger" onClick={proceed} />
-                    <Button label="Save" variant="primary" onClick={handleSave} />
+                    <Button label={words.proceed} variant={isUnsaved ? 'danger' : 'primary'} onClick={handleProceed} />
+                    <Button label={words.save} variant={isUnsaved ? 'primary' : 'secondary'} onClick={saveProject} />
                 </>
             }
         >
             <p className="secondary">
-                “{name}” has changes that are in no file. Another project takes its place in this browser.
+                “{name}” {words.state} Another project takes its place in this browser.
             </p>
         </Dialog>
     );

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { pickFile } from '../../../services/files';
-import { currentProject, hasUnsavedWork, loadProject } from '../../../services/projectStore';
+import { currentProject, hasUnsavedWork, loadProject, projectStore } from '../../../services/projectStore';
 import { goTo } from '../../../services/viewStore';
 import { newProject } from '../../../utils/newItems';
 import { problemsOf } from '../../problems/utils/problemsOf';
@@ -19,7 +19,7 @@ export function closeFileDialog() {
 }
 
 function askBeforeReplacing(replace) {
-    if (hasUnsavedWork()) {
+    if (hasUnsavedWork() || projectStore.getState().isDownloaded) {
         showDialog({ kind: 'unsaved', onProceed: replace });
     } else {
         replace();
